@@ -1,0 +1,25 @@
+import { createDefaultCrops } from '@cartload/domain/default-crops';
+import { createDefaultFarm } from '@cartload/domain/entities/farm';
+
+import type { Connection } from '../database';
+import { crops, farms } from '../schema';
+import { defineDeviceValue } from './device-state';
+
+/** The farm that holds the records made before the first sign-in. */
+export const LOCAL_FARM_ID = 'local';
+
+const activeFarmId = defineDeviceValue<string>('activeFarmId');
+
+export async function getActiveFarmId(connection: Connection): Promise<string> {
+  return (await activeFarmId.get(connection)) ?? LOCAL_FARM_ID;
+}
+
+/** Makes farmId the farm of every later read and write, and inserts its default records where they are missing. */
+export async function activateFarm(connection: Connection, farmId: string): Promise<void> {
+  const syncState = 'pending' as const;
+  const defaultFarm = { ...createDefaultFarm(farmId, null), syncState };
+  const defaultCrops = createDefaultCrops(farmId).map((crop) => ({ ...crop, syncState }));
+  await connection.db.insert(farms).values(defaultFarm).onConflictDoNothing();
+  await connection.db.insert(crops).values(defaultCrops).onConflictDoNothing();
+  await activeFarmId.set(connection, farmId);
+}

@@ -1,0 +1,65 @@
+import { DEFAULT_CART_SETTINGS, type Cart, type CartSettings } from '@cartload/domain/entities/cart';
+import { and, eq, max } from 'drizzle-orm';
+
+import type { FarmScope } from '../farm-scope';
+import { transactions } from '../schema';
+import { getRecord, insertRecord, listRecords, updateRecord } from './records';
+
+type CartScale = Pick<Cart, 'scaleDeviceId' | 'scaleName'>;
+
+/** Returns the cart that deviceId records for, or null. */
+export function findDeviceCart(carts: Cart[], deviceId: string): Cart | null {
+  return carts.find((cart) => cart.recordingDeviceId === deviceId) ?? null;
+}
+
+/** Creates the first unused "Cart N" with default settings, and makes deviceId record for it. */
+export async function createDeviceCart(scope: FarmScope, deviceId: string, scale: CartScale): Promise<Cart> {
+  const usedNames = new Set((await listRecords(scope, 'carts')).map((cart) => cart.name));
+  let cartNumber = usedNames.size + 1;
+  while (usedNames.has(`Cart ${cartNumber}`)) cartNumber += 1;
+
+  await releaseDeviceCart(scope, deviceId);
+  return insertRecord(scope, 'carts', {
+    ...DEFAULT_CART_SETTINGS,
+    ...scale,
+    name: `Cart ${cartNumber}`,
+    tareOffsetLb: 0,
+    recordingDeviceId: deviceId,
+  });
+}
+
+/** Makes deviceId record for an existing cart, which keeps its calibration and load numbers. */
+export async function takeOverCart(
+  scope: FarmScope,
+  deviceId: string,
+  cartId: string,
+  scale: CartScale,
+): Promise<Cart> {
+  await releaseDeviceCart(scope, deviceId);
+  return updateRecord(scope, 'carts', cartId, { ...scale, recordingDeviceId: deviceId });
+}
+
+export async function releaseDeviceCart(scope: FarmScope, deviceId: string): Promise<void> {
+  const cart = findDeviceCart(await listRecords(scope, 'carts'), deviceId);
+  if (cart) await updateRecord(scope, 'carts', cart.id, { recordingDeviceId: null });
+}
+
+/** Applies settings. tareOffsetLb is rescaled with calibrationFactor, so a tared cart still reads 0. */
+export async function updateCartSettings(
+  scope: FarmScope,
+  cartId: string,
+  settings: Partial<CartSettings>,
+): Promise<Cart> {
+  const cart = await getRecord(scope, 'carts', cartId);
+  const factorRatio = (settings.calibrationFactor ?? cart.calibrationFactor) / cart.calibrationFactor;
+  return updateRecord(scope, 'carts', cartId, { ...settings, tareOffsetLb: cart.tareOffsetLb * factorRatio });
+}
+
+/** Deleted loads are counted, because they can be restored with their number. */
+export async function getNextLoadNumber(scope: FarmScope, cartId: string): Promise<number> {
+  const [row] = await scope.db
+    .select({ lastLoadNumber: max(transactions.loadNumber) })
+    .from(transactions)
+    .where(and(eq(transactions.farmId, scope.farmId), eq(transactions.cartId, cartId)));
+  return (row?.lastLoadNumber ?? 0) + 1;
+}

@@ -1,0 +1,39 @@
+import type { Cart } from '@cartload/domain/entities/cart';
+import type { Farm } from '@cartload/domain/entities/farm';
+import type { Crop, Destination, Field, FieldSeason, Truck } from '@cartload/domain/entities/lists';
+
+import type { FarmScope } from '../farm-scope';
+import { getRecord, listRecords } from './records';
+
+/** The farm and its small lists. Each list is sorted by name, and includes archived but not deleted items. */
+export interface Catalog {
+  farm: Farm;
+  fields: Field[];
+  crops: Crop[];
+  trucks: Truck[];
+  destinations: Destination[];
+  carts: Cart[];
+  fieldSeasons: FieldSeason[];
+}
+
+const nameCollator = new Intl.Collator('en', { numeric: true });
+
+function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+  return items.sort((left, right) => nameCollator.compare(left.name, right.name));
+}
+
+export async function loadCatalog(scope: FarmScope): Promise<Catalog> {
+  return {
+    farm: await getRecord(scope, 'farms', scope.farmId),
+    fields: sortByName(await listRecords(scope, 'fields')),
+    crops: sortByName(await listRecords(scope, 'crops')),
+    trucks: sortByName(await listRecords(scope, 'trucks')),
+    destinations: sortByName(await listRecords(scope, 'destinations')),
+    carts: sortByName(await listRecords(scope, 'carts')),
+    fieldSeasons: await listRecords(scope, 'fieldSeasons'),
+  };
+}
+
+export function findById<Item extends { id: string }>(items: Item[], id: string | null | undefined): Item | null {
+  return items.find((item) => item.id === id) ?? null;
+}

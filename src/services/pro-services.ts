@@ -1,0 +1,5 @@
+export type ProServices = object;
+
+export function createProServices(): ProServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type RecordingServices = object;
+
+export function createRecordingServices(): RecordingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type ScaleServices = object;
+
+export function createScaleServices(): ScaleServices {
+  return {};
+}
