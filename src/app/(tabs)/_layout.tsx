@@ -1,0 +1,19 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '@/components/navigation/tab-bar';
+import { TABS } from '@/components/navigation/tabs';
+import { IsTabScreenContext } from '@/context/tab-context';
+import { useIsWide } from '@/hooks/use-is-wide';
+
+export default function TabsLayout() {
+  const isWide = useIsWide();
+  return (
+    <IsTabScreenContext value>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => (isWide ? null : <TabBar {...props} />)}>
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+    </IsTabScreenContext>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/screen';
+
+export default function TransactionsScreen() {
+  return <Screen title="Transactions">{null}</Screen>;
+}

@@ -1,0 +1,105 @@
+import { use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, spacing } from '@/constants/theme';
+import { IsTabScreenContext } from '@/context/tab-context';
+import { createStyles } from '@/context/theme-context';
+import { useIsWide } from '@/hooks/use-is-wide';
+
+import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
+import { ScreenHeader } from './screen-header';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Controls at the right of the title. */
+  actions?: ReactNode;
+  /** False when children contain their own virtualized list. */
+  isScrollable?: boolean;
+  /** Limits the content to one readable column on a wide screen. */
+  isNarrow?: boolean;
+  /** Stays at the bottom of the screen, above the keyboard. */
+  footer?: ReactNode;
+  floatingButton?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: header, safe areas, scrolling and keyboard handling. */
+export function Screen({
+  isScrollable = true,
+  isNarrow,
+  footer,
+  floatingButton,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isTabScreen = use(IsTabScreenContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // The tab bar covers the bottom inset, and the side navigation covers the left inset.
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: isTabScreen && !isWide ? 0 : insets.bottom,
+    paddingLeft: isWide ? 0 : insets.left,
+  };
+  const columnStyle = [styles.column, isWide && styles.wideGutter, isNarrow && styles.narrowColumn];
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      <View style={columnStyle}>
+        <ScreenHeader {...headerProps} hasBackButton={!isTabScreen} />
+      </View>
+      <View style={styles.body}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + spacing.xxl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrollContent}
+          >
+            <View style={[columnStyle, styles.scrolledColumn, Boolean(floatingButton) && styles.floatingClearance]}>
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[columnStyle, styles.fixedColumn]}>{children}</View>
+        )}
+        {floatingButton && (
+          <View style={styles.floatingLayer}>
+            <View style={[columnStyle, styles.floatingColumn]}>{floatingButton}</View>
+          </View>
+        )}
+      </View>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: safeAreaStyle.paddingBottom }}>
+          <View
+            style={[columnStyle, styles.footer]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  column: { width: '100%', maxWidth: layout.wideContentWidth, alignSelf: 'center', paddingHorizontal: spacing.lg },
+  wideGutter: { paddingHorizontal: spacing.xl },
+  narrowColumn: { maxWidth: layout.narrowContentWidth },
+  scrollContent: { flexGrow: 1 },
+  scrolledColumn: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xl },
+  fixedColumn: { flex: 1, gap: spacing.sm },
+  floatingClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  floatingLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  floatingColumn: { flex: 1, pointerEvents: 'box-none' },
+  footer: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.background },
+}));

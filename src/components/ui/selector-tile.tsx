@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { spacing, type Tone } from '@/constants/theme';
+import { createStyles } from '@/context/theme-context';
+
+import { getCardStyle } from './card';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SelectorTileProps {
+  label: string;
+  /** Null shows placeholder. */
+  value: string | null;
+  placeholder?: string;
+  icon: IconName;
+  tone?: Tone;
+  onPress(): void;
+}
+
+/** Shows the current choice and opens its picker. Its accessible name is "label: value". */
+export function SelectorTile({ label, value, placeholder = 'Choose', icon, tone, onPress }: SelectorTileProps) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={`${label}: ${value ?? placeholder}`} onPress={onPress} style={styles.tile}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.body}>
+        <Text variant="caption">{label}</Text>
+        <Text variant="heading" color={value === null ? 'primary' : 'foreground'} numberOfLines={2}>
+          {value ?? placeholder}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  tile: { ...getCardStyle(theme), flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 10 },
+  body: { flex: 1, paddingRight: spacing.xs },
+}));

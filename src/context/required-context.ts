@@ -1,0 +1,14 @@
+import { createContext, use, type Context } from 'react';
+
+/** Returns a context and a hook that throws when the context has no provider. */
+export function createRequiredContext<Value>(contextName: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useValue(): Value {
+    const value = use(context);
+    if (value === null) throw new Error(`${contextName} has no provider above this component`);
+    return value;
+  }
+
+  return [context, useValue];
+}

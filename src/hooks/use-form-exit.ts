@@ -1,0 +1,34 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useConfirmation } from '@/context/confirmation-context';
+import { navigateBack } from '@/lib/navigation';
+
+/**
+ * Asks before the screen closes while hasUnsavedChanges is true.
+ * Returns a function that closes the screen without asking, for use after a save or a delete.
+ */
+export function useFormExit(hasUnsavedChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isExitAllowed = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const shouldExit =
+      isExitAllowed.current ||
+      (await requestConfirmation({
+        title: 'Discard changes?',
+        message: 'Your changes on this screen have not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (shouldExit) navigation.dispatch(data.action);
+  });
+
+  return function closeForm() {
+    isExitAllowed.current = true;
+    navigateBack();
+  };
+}

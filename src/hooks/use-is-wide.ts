@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+import { layout } from '@/constants/theme';
+
+/** True where the app shows side navigation and two-column layouts. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= layout.wideBreakpoint;
+}

@@ -1,0 +1,86 @@
+import { act, cleanup } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppShell } from '@/components/shell/app-shell';
+import { listRecords } from '@/db/repositories/records';
+import { createLauncher } from '@/runtime/launcher';
+
+import { createNodeServices } from '../../../dev/node/create-node-services';
+import { advanceTime } from './interactions';
+
+/** The clock at the start of every screen test: an afternoon in the 2026 season, local time. */
+const START_TIME = new Date(2026, 9, 14, 14, 40);
+
+let runningRuntime = null;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: START_TIME });
+});
+
+afterEach(closeApp);
+
+async function closeApp() {
+  cleanup();
+  await runningRuntime?.stop();
+  runningRuntime = null;
+}
+
+/**
+ * Starts the whole app, past Sign-in, on real SQLite and stand-in services.
+ * Passing the `services` of an earlier call kills that app and restarts it on the same stored data.
+ */
+export async function renderApp({
+  initialUrl = '/',
+  services = createNodeServices(),
+  seed = async (_scope) => undefined,
+  preferences = {},
+  prepareRuntime = continueWithoutAccount,
+} = {}) {
+  await closeApp();
+  const launcher = createLauncher(services);
+  await launcher.launch();
+  const { runtime } = launcher.state.getState();
+  runningRuntime = runtime;
+
+  // runtime is undefined in a test of a failed start.
+  if (runtime) {
+    await prepareRuntime(runtime);
+    await runtime.farmData.write(seed);
+    runtime.preferences.setState(preferences);
+  }
+
+  const wrapper = ({ children }) => <AppShell launcher={launcher}>{children}</AppShell>;
+  const { getPathname } = renderRouter('./src/app', { initialUrl, wrapper });
+  await advanceTime(0);
+  await advanceTime(0);
+
+  return {
+    services,
+    runtime,
+    getPathname,
+    listRecords: (entityName) => runtime.farmData.read((scope) => listRecords(scope, entityName)),
+    async write(mutation) {
+      await act(() => runtime.farmData.write(mutation));
+      await advanceTime(0);
+    },
+  };
+}
+
+async function continueWithoutAccount(runtime) {
+  if (runtime.session.getState().status === 'signedOut') runtime.session.setState({ status: 'local' });
+}
+
+/** A `prepareRuntime` that gives the device a last known plan, without a server. */
+export function assumePlan(tier, licenseCount = tier === 'pro' ? 1 : 0) {
+  return async (runtime) => {
+    const account = {
+      uid: 'user-1',
+      displayName: 'Dana Olson',
+      email: 'dana@example.com',
+      farmId: runtime.farmData.catalog.getState().farm.id,
+      role: 'owner',
+      entitlement: { tier, licenseCount, expiresAt: null },
+    };
+    runtime.session.setState({ status: 'signedIn', account });
+  };
+}
