@@ -40,6 +40,8 @@ export interface UnloadDetector {
   addSample(sample: DetectorSample): DetectedUnload | null;
   getStatus(): DetectorStatus;
   setThreshold(thresholdLb: number): void;
+  /** Maps every retained weight through convertWeightLb, so that a new tare or calibration is not a change of weight. */
+  convertWeights(convertWeightLb: (weightLb: number) => number): void;
   /** Discards all history, including an active unload. */
   reset(): void;
 }
