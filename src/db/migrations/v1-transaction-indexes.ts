@@ -1,4 +1,10 @@
 export const CREATE_TRANSACTION_INDEXES = [
-  'CREATE INDEX transactions_by_time ON transactions (farm_id, deleted, recorded_at, id)',
+  // Covers every filter and total, so that neither reads table rows, which the weight curve makes large.
+  `CREATE INDEX transactions_by_time ON transactions (
+    farm_id, deleted, recorded_at, id,
+    field_id, truck_id, destination_id, crop_id, weight_lb, moisture_pct, parent_transaction_id
+  )`,
   'CREATE INDEX transactions_by_load_number ON transactions (farm_id, cart_id, load_number)',
+  `CREATE INDEX transactions_by_parent ON transactions (farm_id, parent_transaction_id)
+    WHERE parent_transaction_id IS NOT NULL`,
 ];
