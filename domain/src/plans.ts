@@ -37,3 +37,9 @@ export function getCapabilities(entitlement: Entitlement, clientType: ClientType
     canUseTeam: isPro && entitlement.licenseCount >= MIN_TEAM_LICENSE_COUNT,
   };
 }
+
+/** The yearly App Store subscriptions, one per license count. planId is the App Store product id. */
+export const PRO_PLANS = [1, 2, 3, 4, 5, 6, 8, 10].map((licenseCount) => ({
+  planId: `cartload.pro.yearly.${licenseCount}`,
+  licenseCount,
+}));
