@@ -33,8 +33,16 @@ export interface ScalePairing {
   indicatorUnit: 'lb' | 'kg';
 }
 
+/** Why the paired scale delivers no readings. `takenOver`: another device now records for the cart. */
+export type ScaleProblem = 'unreachable' | 'unsupportedDevice' | 'noData' | 'unreadableData' | 'takenOver';
+
 export interface ScaleConnectionState {
   pairing: ScalePairing | null;
-  /** `idle` makes no attempts. `connecting` lasts through every automatic retry. */
+  /**
+   * `idle` makes no attempts. `connecting` lasts through every automatic retry. `connected` starts with the first
+   * weight or fault frame.
+   */
   status: 'idle' | 'connecting' | 'connected';
+  /** The cause of the latest failure. Null while connected, and after the user connects or disconnects. */
+  problem: ScaleProblem | null;
 }
