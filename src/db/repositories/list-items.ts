@@ -3,7 +3,22 @@ import { and, eq, or } from 'drizzle-orm';
 
 import type { FarmScope } from '../farm-scope';
 import { transactions, transfers } from '../schema';
-import { findRecord, matchLiveRecords, updateRecord } from './records';
+import { findRecord, insertRecord, matchLiveRecords, updateRecord, type RecordValues } from './records';
+
+const OPTIONAL_VALUES = {
+  fields: { acres: null, boundaryGeoJson: null },
+  crops: {},
+  trucks: { capacityLb: null },
+  destinations: { capacityAmount: null, capacityUnit: 'bu', locationDescription: '' },
+} satisfies { [Name in ListName]: Partial<RecordValues<Name>> };
+
+export type NewListItem<Name extends ListName> = Partial<RecordValues<Name>> & { name: string };
+
+/** Inserts an active item. The optional properties that values omits are empty. */
+export function insertListItem<Name extends ListName>(scope: FarmScope, listName: Name, values: NewListItem<Name>) {
+  const item = { archived: false, ...OPTIONAL_VALUES[listName], ...values };
+  return insertRecord(scope, listName, item as RecordValues<Name>);
+}
 
 /** True when a transaction or transfer that is not deleted references the item. */
 export async function isListItemInUse(scope: FarmScope, listName: ListName, id: string): Promise<boolean> {
