@@ -1,5 +1,6 @@
 import type { Transaction } from '../entities/transaction';
 import { calculateDryWeightLb } from '../moisture';
+import { getLoadId } from '../split-load';
 import { getWeightSource, WEIGHT_SOURCE_LABELS } from '../weight-source';
 import { formatCsv, formatCsvRows, type CsvCell } from './format-csv';
 import { createLocalTimeFormatter } from './local-time';
@@ -64,8 +65,7 @@ export function createTransactionCsvFormatter(lists: CsvLists, timeZone?: string
       WEIGHT_SOURCE_LABELS[getWeightSource(transaction)],
       roundCell(transaction.measuredWeightLb),
       transaction.notes,
-      // The parts of a split load share this value.
-      transaction.parentTransactionId ?? transaction.id,
+      getLoadId(transaction),
     ];
   }
 

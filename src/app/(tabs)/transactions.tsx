@@ -1,5 +1,68 @@
+import { router } from 'expo-router';
+
+import { SeasonPicker } from '@/components/pickers/season-picker';
+import { UnitPicker } from '@/components/pickers/unit-picker';
+import { BulkEditBar } from '@/components/transactions/bulk-edit-bar';
+import { TransactionFilterBar } from '@/components/transactions/transaction-filter-bar';
+import { TransactionList } from '@/components/transactions/transaction-list';
+import { FloatingButton } from '@/components/ui/floating-button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import { useCapabilities } from '@/hooks/use-capabilities';
+import { useDeleteLoads } from '@/hooks/use-load-actions';
+import { useSeason } from '@/hooks/use-season';
+import { useTransactionFilter } from '@/hooks/use-transaction-filter';
+import { useTransactionSelection } from '@/hooks/use-transaction-selection';
+import { formatNumber } from '@/lib/format-number';
+import { formatDayInterval, getDayInterval } from '@/lib/transactions/filter-params';
 
 export default function TransactionsScreen() {
-  return <Screen title="Transactions">{null}</Screen>;
+  const { canEdit } = useCapabilities();
+  const { seasonYear } = useSeason();
+  const { filter, params } = useTransactionFilter();
+  const selection = useTransactionSelection(filter);
+  const deleteLoads = useDeleteLoads();
+  const { selectedIds, endSelection } = selection;
+  const days = getDayInterval(params);
+
+  const browsingProps = {
+    title: 'Transactions',
+    actions: (
+      <>
+        {!days && <SeasonPicker />}
+        <UnitPicker />
+      </>
+    ),
+    floatingButton: canEdit && (
+      <FloatingButton accessibilityLabel="Add load" onPress={() => router.push('/transactions/new')} />
+    ),
+  };
+
+  const selectingProps = selectedIds && {
+    title: `${formatNumber(selectedIds.size)} selected`,
+    actions: (
+      <>
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete selected loads"
+          color="error"
+          isDisabled={selectedIds.size === 0}
+          onPress={() => deleteLoads([...selectedIds], endSelection)}
+        />
+        <IconButton icon="close" label="Stop selecting" onPress={endSelection} />
+      </>
+    ),
+    footer: <BulkEditBar selectedIds={selectedIds} range={filter.range} onDone={endSelection} />,
+  };
+
+  return (
+    <Screen
+      {...(selectingProps ?? browsingProps)}
+      subtitle={days ? formatDayInterval(days) : `${seasonYear} harvest`}
+      isScrollable={false}
+    >
+      <TransactionFilterBar />
+      <TransactionList filter={filter} selection={selection} />
+    </Screen>
+  );
 }

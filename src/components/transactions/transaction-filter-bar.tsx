@@ -1,0 +1,113 @@
+import { LIST_ID_KEYS, LIST_NAMES, type ListItem, type ListName } from '@cartload/domain/entities/lists';
+import { partition } from 'es-toolkit';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { LIST_APPEARANCE } from '@/components/lists/list-appearance';
+import { ListItemPicker } from '@/components/lists/list-item-picker';
+import { Chip } from '@/components/ui/chip';
+import { spacing } from '@/constants/theme';
+import { findById } from '@/db/repositories/catalog';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useTransactionFilter } from '@/hooks/use-transaction-filter';
+import {
+  formatDayInterval,
+  getDayInterval,
+  UNASSIGNED_PARAM,
+  type FilterParams,
+} from '@/lib/transactions/filter-params';
+
+import { DateFilterSheet } from './date-filter-sheet';
+
+interface FilterChip {
+  name: ListName | 'date';
+  label: string;
+  /** Null while the filter is off. */
+  value: string | null;
+  clearedParams: FilterParams;
+}
+
+export function TransactionFilterBar() {
+  const catalog = useCatalog();
+  const { params, setParams } = useTransactionFilter();
+  const [openPicker, setOpenPicker] = useState<FilterChip['name'] | null>(null);
+  const closePicker = () => setOpenPicker(null);
+
+  function applyParams(changes: FilterParams) {
+    closePicker();
+    setParams(changes);
+  }
+
+  function getListValue(listName: ListName): string | null {
+    const id = params[LIST_ID_KEYS[listName]];
+    const noun = LIST_APPEARANCE[listName].label.toLowerCase();
+    if (id === undefined) return null;
+    if (id === UNASSIGNED_PARAM) return `No ${noun}`;
+    return findById<ListItem>(catalog[listName], id)?.name ?? `Deleted ${noun}`;
+  }
+
+  const days = getDayInterval(params);
+  const chips: FilterChip[] = [
+    {
+      name: 'date',
+      label: 'Date',
+      value: days && formatDayInterval(days),
+      clearedParams: { firstDay: undefined, lastDay: undefined },
+    },
+    ...LIST_NAMES.map((name) => ({
+      name,
+      label: LIST_APPEARANCE[name].label,
+      value: getListValue(name),
+      clearedParams: { [LIST_ID_KEYS[name]]: undefined },
+    })),
+  ];
+  const [activeChips, inactiveChips] = partition(chips, (chip) => chip.value !== null);
+
+  return (
+    <>
+      {/* Active filters come first, and the key scrolls back to them. */}
+      <ScrollView
+        key={activeChips.length}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bar}
+        contentContainerStyle={styles.chips}
+      >
+        {activeChips.map(({ name, label, value, clearedParams }) => (
+          <Chip
+            key={name}
+            label={value ?? label}
+            accessibilityLabel={`Remove filter ${label}: ${value}`}
+            tone="primary"
+            trailingIcon="close"
+            onPress={() => setParams(clearedParams)}
+          />
+        ))}
+        {inactiveChips.map(({ name, label }) => (
+          <Chip
+            key={name}
+            label={label}
+            accessibilityLabel={`Filter by ${label.toLowerCase()}`}
+            trailingIcon="chevron-down"
+            onPress={() => setOpenPicker(name)}
+          />
+        ))}
+      </ScrollView>
+      {openPicker === 'date' && <DateFilterSheet onSelect={applyParams} onClose={closePicker} />}
+      {openPicker !== null && openPicker !== 'date' && (
+        <ListItemPicker
+          listName={openPicker}
+          isFilter
+          selectedId={undefined}
+          onSelect={(id) => applyParams({ [LIST_ID_KEYS[openPicker]]: id ?? UNASSIGNED_PARAM })}
+          onClose={closePicker}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

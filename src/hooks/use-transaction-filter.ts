@@ -1,0 +1,20 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { mapValues } from 'es-toolkit';
+
+import { createTransactionFilter, filterParamsSchema, type FilterParams } from '@/lib/transactions/filter-params';
+
+import { useSeason } from './use-season';
+
+/** The filter of the Transactions screen, which is stored in the URL. */
+export function useTransactionFilter() {
+  const params = filterParamsSchema.parse(useLocalSearchParams());
+  const { range } = useSeason();
+  return {
+    params,
+    filter: createTransactionFilter(params, range),
+    isFiltered: Object.values(params).some((value) => value !== undefined),
+    /** Undefined removes a parameter. */
+    setParams: (changes: FilterParams) => router.setParams(changes),
+    clearParams: () => router.setParams(mapValues(params, () => undefined)),
+  };
+}
