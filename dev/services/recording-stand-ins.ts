@@ -1,3 +1,6 @@
+import { FakeAlarm } from './fake-alarm';
+import { FakeKeepAwake } from './fake-keep-awake';
+
 export function createRecordingStandIns() {
-  return {};
+  return { alarm: new FakeAlarm(), keepAwake: new FakeKeepAwake() };
 }

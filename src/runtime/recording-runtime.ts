@@ -1,11 +1,31 @@
+import { createRecorder, type Recorder } from '@/recording/recorder';
+import { openRecordingJournal } from '@/recording/recording-journal';
+import { startTruckGauge, type TruckGauge } from '@/recording/truck/truck-gauge';
+
 import type { CoreRuntime } from './core-runtime';
 import type { RuntimePart } from './runtime-part';
 import type { ScaleRuntime } from './scale-runtime';
 
-export type RecordingRuntime = object;
+export interface RecordingRuntime {
+  recorder: Recorder;
+  truckGauge: TruckGauge;
+}
 
 export async function startRecordingRuntime(
-  _runtime: CoreRuntime & ScaleRuntime,
+  runtime: CoreRuntime & ScaleRuntime,
 ): Promise<RuntimePart<RecordingRuntime>> {
-  return { members: {}, stop: async () => undefined };
+  const { services, farmData, preferences, scale } = runtime;
+  const recorder = createRecorder(runtime, await openRecordingJournal(runtime), services.createId);
+  const truckGauge = startTruckGauge(farmData, recorder, (kind) => {
+    services.alarm.vibrate(kind);
+    if (preferences.getState().isTruckAlarmEnabled) services.alarm.playSound(kind);
+  });
+
+  const cleanups = [
+    scale.subscribe(recorder.handleEvent),
+    recorder.onUnloadSaved(() => services.haptics.playPattern('success')),
+    truckGauge.stop,
+    recorder.stop,
+  ];
+  return { members: { recorder, truckGauge }, stop: async () => cleanups.forEach((cleanup) => cleanup()) };
 }

@@ -1,5 +1,11 @@
-export type RecordingServices = object;
+import { deviceAlarm, type AlarmService } from './alarm';
+import { deviceKeepAwake, type KeepAwakeService } from './keep-awake';
+
+export interface RecordingServices {
+  alarm: AlarmService;
+  keepAwake: KeepAwakeService;
+}
 
 export function createRecordingServices(): RecordingServices {
-  return {};
+  return { alarm: deviceAlarm, keepAwake: deviceKeepAwake };
 }

@@ -1,0 +1,42 @@
+import { OLDEST_TIMESTAMP } from '@cartload/domain/entities/common';
+import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
+
+import type { FarmScope } from '../farm-scope';
+import { transactions } from '../schema';
+import { findRecord, matchLiveRecords, upsertRecord } from './records';
+
+/** Another cart's clock can be this far ahead. A load dated later than that is not on the truck now. */
+const MAX_CLOCK_SKEW_MS = 2 * 60_000;
+
+export interface TruckLoad {
+  truckId: string;
+  emptiedAt: string;
+  /** The sum of every cart's loads onto the truck after emptiedAt. */
+  weightLb: number;
+  /** Null for an empty truck. */
+  lastLoadedAtMs: number | null;
+}
+
+export async function getTruckLoad(scope: FarmScope, truckId: string): Promise<TruckLoad> {
+  const emptiedAt = (await findRecord(scope, 'truckStatuses', truckId))?.emptiedAt ?? OLDEST_TIMESTAMP;
+  const [row] = await scope.db
+    .select({ weightLb: sql<number>`total(${transactions.weightLb})`, lastLoadedAt: max(transactions.recordedAt) })
+    .from(transactions)
+    .where(
+      and(
+        matchLiveRecords(scope, transactions),
+        eq(transactions.truckId, truckId),
+        gt(transactions.recordedAt, emptiedAt),
+        lte(transactions.recordedAt, new Date(Date.now() + MAX_CLOCK_SKEW_MS).toISOString()),
+      ),
+    );
+  const lastLoadedAtMs = row?.lastLoadedAt ? Date.parse(row.lastLoadedAt) : null;
+  return { truckId, emptiedAt, weightLb: row?.weightLb ?? 0, lastLoadedAtMs };
+}
+
+export async function saveTruckEmptiedAt(
+  scope: FarmScope,
+  { truckId, emptiedAt }: Pick<TruckLoad, 'truckId' | 'emptiedAt'>,
+): Promise<void> {
+  await upsertRecord(scope, 'truckStatuses', truckId, { truckId, emptiedAt });
+}
