@@ -1,5 +1,5 @@
-import { Screen } from '@/components/ui/screen';
+import { CartScreen } from '@/components/cart/cart-screen';
 
-export default function CartScreen() {
-  return <Screen title="Cart">{null}</Screen>;
+export default function CartRoute() {
+  return <CartScreen />;
 }

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { Screen } from '@/components/ui/screen';
+import { layout, spacing } from '@/constants/theme';
+import { useTodayCaption } from '@/hooks/use-cart-activity';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { useRecordingSetup } from '@/hooks/use-recorder';
+import { useRecordingNotices } from '@/hooks/use-recording-notices';
+import { useScaleKeepAwake } from '@/hooks/use-scale-keep-awake';
+
+import { CartBanners } from './banners/cart-banners';
+import { CurrentSelection } from './current-selection';
+import { LastUnloads } from './last-unloads';
+import { MoistureSheet } from './moisture-sheet';
+import { SetupChecklist } from './setup-checklist';
+import { TruckFillCard } from './truck-fill-card';
+import { WeightCard } from './weight-card';
+
+/** Keeps the buttons below a focused input above the keyboard. */
+const KEYBOARD_CLEARANCE = layout.cabTouchTarget + spacing.xxxl;
+
+export function CartScreen() {
+  useRecordingNotices();
+  useScaleKeepAwake();
+  const isWide = useIsWide();
+  const { role, cart } = useRecordingSetup().binding;
+  const cartId = cart?.id ?? null;
+  const todayCaption = useTodayCaption(cartId);
+  // Held here, because an unload or a disconnect removes the moisture button while the operator is typing.
+  const [isEditingMoisture, setIsEditingMoisture] = useState(false);
+
+  const isWatching = role === 'watch';
+  const weightCard = <WeightCard onEditMoisture={() => setIsEditingMoisture(true)} />;
+  const truckFillCard = !isWatching && <TruckFillCard />;
+
+  return (
+    <Screen title={cart?.name ?? 'Cart'} subtitle={todayCaption} isScrollable={false}>
+      <View style={styles.columns}>
+        {isWide && (
+          <View style={styles.weightColumn}>
+            <ScrollView contentContainerStyle={styles.columnContent}>
+              {weightCard}
+              {truckFillCard}
+            </ScrollView>
+          </View>
+        )}
+        <View style={styles.mainColumn}>
+          <KeyboardAwareScrollView
+            bottomOffset={KEYBOARD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={styles.columnContent}
+          >
+            {!isWide && weightCard}
+            <CartBanners />
+            {!isWatching && <CurrentSelection columnCount={isWide ? 1 : 2} />}
+            {!isWide && truckFillCard}
+            {!isWatching && <SetupChecklist />}
+            <LastUnloads cartId={cartId} />
+          </KeyboardAwareScrollView>
+        </View>
+      </View>
+      {isEditingMoisture && <MoistureSheet onClose={() => setIsEditingMoisture(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.lg },
+  weightColumn: { flex: 7 },
+  mainColumn: { flex: 4, minWidth: 280 },
+  columnContent: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useRecordingSetup } from '@/hooks/use-recorder';
+
+import { HeroChip } from './hero-chip';
+import { ModeChip } from './mode-chip';
+import { StabilityBadge } from './stability-badge';
+
+export function WeightCardHeader() {
+  const { binding } = useRecordingSetup();
+  const connectionLabel = binding.role === 'record' ? 'Connected' : 'Watching only';
+  return (
+    <View style={styles.row}>
+      <View style={styles.stability}>
+        <StabilityBadge />
+      </View>
+      <View style={styles.connection}>
+        <HeroChip
+          icon="bluetooth"
+          label={connectionLabel}
+          accessibilityLabel={`Scale: ${connectionLabel}`}
+          onPress={() => router.push('/scale')}
+        />
+      </View>
+      {binding.role === 'record' && <ModeChip cart={binding.cart} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips' touch targets extend into the card's padding.
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginVertical: -11 },
+  stability: { flexGrow: 1 },
+  connection: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/context/runtime-context';
+import { useToast } from '@/context/toast-context';
+import { deleteLoads } from '@/db/repositories/transaction-bulk-edits';
+import type { Unload } from '@/recording/unload-record';
+
+import { useFarmMutation } from './use-farm-data';
+import { useCabWeightFormatter } from './use-recorder';
+
+/** Announces each saved unload, with Undo, and each unload that could not be saved, above whichever screen is open. */
+export function useRecordingNotices(): void {
+  const { recorder, services } = useRuntime();
+  const showToast = useToast();
+  const formatCabWeight = useCabWeightFormatter();
+  const deleteLoad = useFarmMutation((scope, id: string) => deleteLoads(scope, [id]));
+  const failedCount = useStore(recorder.writeStatus, (status) => (status.hasFailed ? status.unsavedUnloads.length : 0));
+
+  const announceUnload = useEffectEvent(({ id, weightLb, isEstimated, context }: Unload) => {
+    const undoUnload = () => deleteLoad.mutate(id, { onSuccess: () => showToast({ message: 'Unload removed' }) });
+    showToast({
+      message: `Unload recorded: ${isEstimated ? '≈ ' : ''}${formatCabWeight(weightLb, context.selection.cropId)}`,
+      action: { label: 'Undo', onPress: undoUnload },
+    });
+  });
+  useEffect(() => recorder.onUnloadSaved((unload) => announceUnload(unload)), [recorder]);
+
+  useEffect(() => {
+    if (failedCount === 0) return;
+    services.haptics.playPattern('error');
+    showToast({ message: 'An unload isn’t saved yet. Keep Cartload open and free up storage.', isError: true });
+  }, [failedCount, services, showToast]);
+}
