@@ -14,6 +14,15 @@ module.exports = {
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
   android: {
     package: APPLICATION_ID,
+    // A restored database would give a second device the same device id, and both would record for one cart.
+    allowBackup: false,
+    // expo-task-manager delivers location updates as persisted jobs, which Android refuses without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       backgroundColor: BRAND_GREEN,
       foregroundImage: './assets/adaptive-icon.png',
@@ -26,5 +35,36 @@ module.exports = {
     'expo-sqlite',
     'expo-localization',
     ['expo-splash-screen', { backgroundColor: BRAND_GREEN, image: './assets/splash-icon.png', imageWidth: 200 }],
+    'expo-sharing',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    // Its backup rules also keep the database out of a device-to-device transfer, which ignores allowBackup.
+    ['expo-secure-store', { faceIDPermission: false }],
+    // The truck alarm must sound with the screen off.
+    ['expo-audio', { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Cartload saves where each unload happened, also while the screen is off.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/adaptive-icon.png',
+      },
+    ],
+    // Changes to native files run in reverse order, so these plugins precede the ones whose output they edit.
+    './plugins/with-uncapped-location',
+    './plugins/without-background-fetch',
+    [
+      'react-native-ble-plx',
+      {
+        bluetoothAlwaysPermission: 'Cartload reads your grain cart’s scale over Bluetooth to record each unload.',
+        modes: ['central'],
+        // Lets Android 12 and later use Bluetooth when location is denied.
+        neverForLocation: true,
+      },
+    ],
   ],
 };

@@ -2,9 +2,10 @@ import type { MassUnit } from '@cartload/domain/units';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { startBackgroundRecording } from '@/scale/background-recording';
-import { loadDeviceAccess, type DeviceAccess } from '@/scale/device-access';
+import { createDeviceAccess, type DeviceAccess } from '@/scale/device-access';
 import { PairingManager } from '@/scale/pairing-manager';
 import { ScaleConnection } from '@/scale/scale-connection';
+import { ScaleDiagnostics } from '@/scale/scale-diagnostics';
 import type { ScaleConnectionState, ScaleEvent, ScalePairing } from '@/scale/scale-events';
 
 import type { CoreRuntime } from './core-runtime';
@@ -25,14 +26,16 @@ export interface ScaleRuntime {
     /** Removes the pairing. The cart and its loads remain. */
     forget(): Promise<void>;
     setIndicatorUnit(indicatorUnit: MassUnit): Promise<void>;
+    diagnostics: ScaleDiagnostics;
   };
   deviceAccess: DeviceAccess;
 }
 
 export async function startScaleRuntime(runtime: CoreRuntime): Promise<RuntimePart<ScaleRuntime>> {
   const { services, farmData, deviceId } = runtime;
-  const deviceAccess = await loadDeviceAccess(services);
+  const deviceAccess = createDeviceAccess(services);
   const connection = new ScaleConnection(services.scaleLink);
+  const diagnostics = new ScaleDiagnostics(connection);
   const pairingManager = new PairingManager(connection, farmData, deviceId);
   await pairingManager.restore();
 
@@ -52,6 +55,7 @@ export async function startScaleRuntime(runtime: CoreRuntime): Promise<RuntimePa
     }),
     () => connection.closeAttempt(),
   ];
+  await deviceAccess.refresh();
 
   const scale: ScaleRuntime['scale'] = {
     state: connection.state,
@@ -61,6 +65,7 @@ export async function startScaleRuntime(runtime: CoreRuntime): Promise<RuntimePa
     disconnect: () => connection.disconnect(),
     forget: () => pairingManager.forget(),
     setIndicatorUnit: (indicatorUnit) => pairingManager.setIndicatorUnit(indicatorUnit),
+    diagnostics,
   };
 
   return {

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocationPermission } from '@/services/location';
@@ -26,7 +27,7 @@ export interface DeviceAccess {
   openSettings(page?: SettingsPage): Promise<void>;
 }
 
-export async function loadDeviceAccess({ scaleLink, location, systemSettings }: ScaleServices): Promise<DeviceAccess> {
+export function createDeviceAccess({ scaleLink, location, systemSettings }: ScaleServices): DeviceAccess {
   const state = createStore<DeviceAccessState>(() => ({
     bluetoothStatus: 'permissionRequired',
     locationPermission: 'undetermined',
@@ -34,7 +35,11 @@ export async function loadDeviceAccess({ scaleLink, location, systemSettings }: 
     canRecordInBackground: true,
   }));
 
-  async function refresh(): Promise<void> {
+  // Serialized, so that a slow earlier read cannot overwrite a later one.
+  const refreshMutex = new Mutex();
+  const refresh = () => refreshMutex.runExclusive(readStatus);
+
+  async function readStatus(): Promise<void> {
     try {
       const [bluetoothStatus, locationPermission, isLocationEnabled] = await Promise.all([
         scaleLink.getStatus(),
@@ -60,7 +65,6 @@ export async function loadDeviceAccess({ scaleLink, location, systemSettings }: 
     await refresh();
   }
 
-  await refresh();
   return {
     state,
     refresh,

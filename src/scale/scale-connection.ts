@@ -21,7 +21,7 @@ interface Attempt {
 
 export class ScaleConnection {
   readonly state = createStore<ScaleConnectionState>(() => ({ pairing: null, status: 'idle', problem: null }));
-  /** The traffic before decoding, for diagnostics. */
+  /** The undecoded traffic, for diagnostics. */
   readonly linkEvents = new EventEmitter<{ open: [DecoderStatistics]; bytes: [Uint8Array, timeMs: number] }>();
 
   private readonly events = new EventEmitter<{ event: [ScaleEvent] }>();
@@ -115,8 +115,9 @@ export class ScaleConnection {
       this.linkEvents.emit('open', attempt.decoder.statistics);
     }
     attempt.hasReceivedBytes = true;
+    const readings = attempt.decoder.decodeChunk(bytes, timeMs);
     this.linkEvents.emit('bytes', bytes, timeMs);
-    for (const reading of attempt.decoder.decodeChunk(bytes, timeMs)) {
+    for (const reading of readings) {
       if (this.attempt === attempt) this.handleReading(attempt, reading);
     }
     this.checkDeadline();

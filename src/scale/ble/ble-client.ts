@@ -1,0 +1,19 @@
+import type { BleManager } from 'react-native-ble-plx';
+
+/** The part of BleManager that the link uses. */
+export type BleClient = Pick<
+  BleManager,
+  | 'state'
+  | 'onStateChange'
+  | 'startDeviceScan'
+  | 'stopDeviceScan'
+  | 'connectToDevice'
+  | 'cancelDeviceConnection'
+  | 'isDeviceConnected'
+  | 'onDeviceDisconnected'
+  | 'discoverAllServicesAndCharacteristicsForDevice'
+  | 'monitorCharacteristicForDevice'
+>;
+
+/** Values of the library's BleErrorCode, which cannot be imported without loading its native module. */
+export const BLE_ERROR_CODES = { characteristicNotFound: 404, locationServicesDisabled: 601 };
