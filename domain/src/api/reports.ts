@@ -8,6 +8,21 @@ import { timestampSchema } from '../entities/common';
  */
 export const TRANSACTIONS_CSV_PATH = '/reports/transactions.csv';
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const transactionsCsvQuerySchema = z.object({
+  key: z.string().trim().optional(),
+  /** The zone of the Date and Time columns. */
+  timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone, such as America/Chicago').default('UTC'),
+});
+
 /** createdAt is null when the farm has no key. */
 export const exportKeyStatusSchema = z.object({ createdAt: timestampSchema.nullable() });
 

@@ -1,0 +1,106 @@
+// Records cross the connection as JSON, one statement per entity, so a batch costs no per-row work in the driver.
+import { ENTITY_NAMES, type EntityName } from '@cartload/domain/entities/registry';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { sum } from 'es-toolkit';
+
+import type { ChangeRange, RecordChange, RecordQueries } from '../store';
+import { buildRowJson, formatIsoTimestamp, joinWithCommas } from './columns';
+import { ENTITY_TABLES, transactions } from './record-schema';
+
+function buildEntityUnion(buildSelect: (table: PgTable, entityName: EntityName) => SQL): SQL {
+  const selects = ENTITY_NAMES.map((entityName) => sql`(${buildSelect(ENTITY_TABLES[entityName], entityName)})`);
+  return sql.join(selects, sql` union all `);
+}
+
+function buildUpsert(table: PgTable, records: object[]): SQL {
+  const columns = Object.entries(getTableColumns(table)).map(([property, column]) => ({
+    name: sql`${sql.identifier(column.name)}`,
+    definition: sql`${sql.identifier(property)} ${sql.raw(column.getSQLType())}`,
+  }));
+  return sql`
+    insert into ${table} (${joinWithCommas(columns.map(({ name }) => name))})
+    select * from json_to_recordset(${JSON.stringify(records)})
+      as records(${joinWithCommas(columns.map(({ definition }) => definition))})
+    on conflict (farm_id, id)
+      do update set ${joinWithCommas(columns.map(({ name }) => sql`${name} = excluded.${name}`))}`;
+}
+
+function buildChangesQuery(farmId: string, { since, until, maxRecordCount, maxByteCount }: ChangeRange): SQL {
+  const changes = buildEntityUnion(
+    (table, entityName) => sql`
+      select ${entityName}::text as entity_name, server_updated_at, ${buildRowJson(table)}::text as record_json
+      from ${table}
+      where farm_id = ${farmId} and server_updated_at > ${since} and server_updated_at <= ${until}
+      order by server_updated_at limit ${maxRecordCount}`,
+  );
+  return sql`
+    select entity_name as "entityName", record_json as "json",
+      ${formatIsoTimestamp(sql`server_updated_at`)} as "serverUpdatedAt"
+    from (
+      select *, sum(octet_length(record_json)) over (order by server_updated_at) as byte_count
+      from (${changes} order by server_updated_at limit ${maxRecordCount}) as changes
+    ) as measured_changes
+    where byte_count <= ${maxByteCount}
+    order by server_updated_at`;
+}
+
+export function createRecordQueries(db: NodePgDatabase): RecordQueries {
+  /** Returns the column `value` of every row of query. */
+  async function selectValues<Value>(query: SQL): Promise<Value[]> {
+    const { rows } = await db.execute(query);
+    return rows.map((row) => row.value as Value);
+  }
+
+  return {
+    findRecords(farmId, entityName, ids) {
+      const table = ENTITY_TABLES[entityName];
+      // One primary key lookup per id. With `id = any(...)`, the planner scans a farm that its statistics do not know.
+      return selectValues(sql`
+        select value from unnest(${sql.param(ids)}::text[]) as requested_id, lateral (
+          select ${buildRowJson(table)} as value from ${table} where farm_id = ${farmId} and id = requested_id limit 1
+        ) as found`);
+    },
+
+    listRecords(farmId, entityName) {
+      const table = ENTITY_TABLES[entityName];
+      return selectValues(sql`select ${buildRowJson(table)} as value from ${table} where farm_id = ${farmId}`);
+    },
+
+    async upsertRecords(entityName, records) {
+      await db.execute(buildUpsert(ENTITY_TABLES[entityName], records));
+    },
+
+    async listChanges(farmId, range) {
+      const { rows } = await db.execute<RecordChange & Record<string, unknown>>(buildChangesQuery(farmId, range));
+      return rows;
+    },
+
+    async countRecords(farmId) {
+      const counts = buildEntityUnion(
+        (table) => sql`select count(*)::int as value from ${table} where farm_id = ${farmId}`,
+      );
+      return sum(await selectValues<number>(counts));
+    },
+
+    listReferencedIds(farmId, { entityName, property }, ids) {
+      const table: PgTable = ENTITY_TABLES[entityName];
+      const column = getTableColumns(table)[property];
+      return selectValues(sql`
+        select distinct ${column} as value from ${table}
+        where farm_id = ${farmId} and not deleted and ${column} = any(${sql.param(ids)})`);
+    },
+
+    listTransactionIds(farmId) {
+      return selectValues(sql`
+        select id as value from ${transactions} where farm_id = ${farmId} and not deleted order by recorded_at, id`);
+    },
+
+    async deleteRecords(farmId) {
+      for (const table of Object.values(ENTITY_TABLES)) {
+        await db.execute(sql`delete from ${table} where farm_id = ${farmId}`);
+      }
+    },
+  };
+}
