@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 
+import { SignInGate } from '@/components/account/sign-in-gate';
 import { NavigationFrame } from '@/components/navigation/navigation-frame';
+import { useMembershipEndNotice } from '@/hooks/use-account';
 
 export { RenderFailure as ErrorBoundary } from '@/components/shell/render-failure';
 
@@ -8,9 +10,12 @@ export { RenderFailure as ErrorBoundary } from '@/components/shell/render-failur
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
+  useMembershipEndNotice();
   return (
-    <NavigationFrame>
-      <Stack screenOptions={{ headerShown: false }} />
-    </NavigationFrame>
+    <SignInGate>
+      <NavigationFrame>
+        <Stack screenOptions={{ headerShown: false }} />
+      </NavigationFrame>
+    </SignInGate>
   );
 }

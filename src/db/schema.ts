@@ -1,4 +1,5 @@
 // Column types for queries. Keys and indexes are declared in the migrations.
+import type { Rejection } from '@cartload/domain/api/sync';
 import type { CalibrationRecord, UnloadMode } from '@cartload/domain/entities/cart';
 import type { DestinationType } from '@cartload/domain/entities/lists';
 import type { EntityName } from '@cartload/domain/entities/registry';
@@ -6,7 +7,8 @@ import type { Transaction, WeightCurve } from '@cartload/domain/entities/transac
 import type { WeightUnit } from '@cartload/domain/units';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-export type SyncState = 'pending' | 'synced';
+/** A rejected record holds the reason, and is not pushed again until it becomes `pending`. */
+export type SyncState = 'pending' | 'synced' | Rejection['reason'];
 
 const syncedColumns = {
   farmId: text().notNull(),

@@ -9,7 +9,7 @@ function createSyncedTable(tableName: string, columns: string[]): string[] {
       ${columns.join(', ')},
       PRIMARY KEY (farm_id, id)
     )`,
-    `CREATE INDEX ${tableName}_pending ON ${tableName} (farm_id, sync_state, id) WHERE sync_state = 'pending'`,
+    `CREATE INDEX ${tableName}_unsynced ON ${tableName} (farm_id, sync_state) WHERE sync_state <> 'synced'`,
   ];
 }
 

@@ -16,7 +16,8 @@ export async function getActiveFarmId(connection: Connection): Promise<string> {
 
 /** Makes farmId the farm of every later read and write, and inserts its default records where they are missing. */
 export async function activateFarm(connection: Connection, farmId: string): Promise<void> {
-  const syncState = 'pending' as const;
+  // The server creates the same defaults for every farm.
+  const syncState = 'synced' as const;
   const defaultFarm = { ...createDefaultFarm(farmId, null), syncState };
   const defaultCrops = createDefaultCrops(farmId).map((crop) => ({ ...crop, syncState }));
   await connection.db.insert(farms).values(defaultFarm).onConflictDoNothing();

@@ -80,6 +80,10 @@ export function assumePlan(tier, licenseCount = tier === 'pro' ? 1 : 0) {
       farmId: runtime.farmData.catalog.getState().farm.id,
       role: 'owner',
       entitlement: { tier, licenseCount, expiresAt: null },
+      syncEpoch: 1,
+      device: { access: 'full', accessEndedAt: null, nextFarmId: null },
+      backupDeviceName: null,
+      salesContact: null,
     };
     runtime.session.setState({ status: 'signedIn', account });
   };

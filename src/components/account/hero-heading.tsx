@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+
+export function HeroHeading({ icon, title, caption }: { icon: IconName; title: string; caption: string }) {
+  return (
+    <View style={styles.row}>
+      <IconTile icon={icon} tone="hero" size={60} />
+      <View style={styles.text}>
+        <Text variant="figure" color="onHero" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="onHeroMuted">
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, gap: 2 },
+});

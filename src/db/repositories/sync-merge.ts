@@ -1,0 +1,48 @@
+import type { RecordBatch } from '@cartload/domain/api/sync';
+import { OLDEST_TIMESTAMP } from '@cartload/domain/entities/common';
+import { ENTITY_NAMES, type EntityName } from '@cartload/domain/entities/registry';
+
+import type { FarmScope } from '../farm-scope';
+import { TABLE_LAYOUTS } from '../table-layouts';
+import { keepCartSetup, readDeviceCart } from './sync-carts';
+
+/**
+ * Builds a statement that stores the rows of selectSql, except where the stored updated_at is later.
+ * selectSql returns the entity's columns and then sync_state, and must have a WHERE clause.
+ */
+export function buildMergeSql(entityName: EntityName, selectSql: string): string {
+  const { tableName, columnNames } = TABLE_LAYOUTS[entityName];
+  const allColumnNames = [...columnNames, 'sync_state'];
+  const assignments = allColumnNames
+    .filter((name) => name !== 'farm_id' && name !== 'id')
+    .map((name) => `${name} = excluded.${name}`);
+  return `INSERT INTO ${tableName} (${allColumnNames.join(', ')}) ${selectSql}
+    ON CONFLICT (farm_id, id) DO UPDATE SET ${assignments.join(', ')} WHERE excluded.updated_at >= updated_at`;
+}
+
+/** Stores records from the server. Each replaces the local record, unless that has a later updatedAt. */
+export async function mergeServerRecords(scope: FarmScope, deviceId: string, batch: RecordBatch): Promise<void> {
+  const deviceCart = batch.carts?.length ? await readDeviceCart(scope, deviceId) : null;
+
+  for (const entityName of ENTITY_NAMES) {
+    const records: Record<string, unknown>[] | undefined = batch[entityName];
+    if (!records?.length) continue;
+    const { properties } = TABLE_LAYOUTS[entityName];
+    const rows = records.map((record) => properties.map(({ key }) => record[key]));
+    const values = properties.map((_, index) => `value ->> ${index}`);
+    const selectSql = `SELECT ${values.join(', ')}, 'synced' FROM json_each(?) WHERE TRUE`;
+    await scope.driver.executeQuery(buildMergeSql(entityName, selectSql), [JSON.stringify(rows)]);
+  }
+
+  if (deviceCart) await keepCartSetup(scope, deviceCart);
+}
+
+/** Deletes the records that a pull can replace. The farm's own record stays, because the catalog requires it. */
+export async function deleteSyncedRecords({ driver, farmId }: FarmScope): Promise<void> {
+  for (const { tableName } of Object.values(TABLE_LAYOUTS)) {
+    await driver.executeQuery(
+      `DELETE FROM ${tableName} WHERE farm_id = ? AND id <> farm_id AND sync_state = 'synced' AND updated_at > ?`,
+      [farmId, OLDEST_TIMESTAMP],
+    );
+  }
+}

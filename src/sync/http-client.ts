@@ -1,0 +1,88 @@
+import { errorResponseSchema } from '@cartload/domain/api/errors';
+import { API_ROUTES, type RouteName, type RouteRequest, type RouteResponse } from '@cartload/domain/api/routes';
+import { gzipSync, strToU8 } from 'fflate';
+
+import type { AccountServices } from '@/services/account-services';
+
+import { ApiError } from './api-error';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+/** A smaller body fits one packet, so compression would gain nothing. */
+const MIN_COMPRESSED_BODY_LENGTH = 1400;
+
+export type ApiRequest<Name extends RouteName> = RouteRequest<Name> & { signal?: AbortSignal };
+
+interface RequestParts {
+  params?: Record<string, string>;
+  query?: Record<string, string>;
+  body?: unknown;
+}
+
+export interface HttpClient {
+  /** Sends one request. Every failure is an ApiError. */
+  sendRequest<Name extends RouteName>(
+    routeName: Name,
+    request: ApiRequest<Name>,
+    sessionToken?: string,
+  ): Promise<RouteResponse<Name>>;
+  /** Enforces the timeout by the clock, for when Android has paused the timers. */
+  abortOverdueRequests(): void;
+}
+
+export function createHttpClient(services: Pick<AccountServices, 'apiUrl' | 'fetch'>): HttpClient {
+  const deadlinesMs = new Map<AbortController, number>();
+
+  return {
+    async sendRequest<Name extends RouteName>(routeName: Name, request: ApiRequest<Name>, sessionToken?: string) {
+      const { method, path, response: responseSchema } = API_ROUTES[routeName];
+      const parts = request as RequestParts;
+      const { headers, body } = encodeBody(parts.body);
+      if (sessionToken) headers.authorization = `Bearer ${sessionToken}`;
+
+      const controller = new AbortController();
+      const abortRequest = () => controller.abort();
+      const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+      deadlinesMs.set(controller, Date.now() + REQUEST_TIMEOUT_MS);
+      request.signal?.addEventListener('abort', abortRequest);
+      if (request.signal?.aborted) abortRequest();
+
+      try {
+        const url = services.apiUrl + formatPath(path, parts);
+        const response = await services.fetch(url, { method, headers, body, signal: controller.signal });
+        const json: unknown = await response.json();
+        if (response.ok) return responseSchema.parse(json) as RouteResponse<Name>;
+        const { code, message } = errorResponseSchema.parse(json);
+        throw new ApiError(code, message);
+      } catch (error) {
+        if (error instanceof ApiError) throw error;
+        throw new ApiError('unreachable', `${method} ${path} received no valid response`, { cause: error });
+      } finally {
+        clearTimeout(timer);
+        deadlinesMs.delete(controller);
+        request.signal?.removeEventListener('abort', abortRequest);
+      }
+    },
+
+    abortOverdueRequests() {
+      for (const [controller, deadlineMs] of deadlinesMs) {
+        if (Date.now() >= deadlineMs) controller.abort();
+      }
+    },
+  };
+}
+
+function formatPath(path: string, { params = {}, query }: RequestParts): string {
+  const pathname = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+  const search = new URLSearchParams(query).toString();
+  return search ? `${pathname}?${search}` : pathname;
+}
+
+function encodeBody(body: unknown): { headers: Record<string, string>; body?: BodyInit } {
+  if (body === undefined) return { headers: {} };
+  const json = JSON.stringify(body);
+  const headers = { 'content-type': 'application/json' };
+  if (json.length < MIN_COMPRESSED_BODY_LENGTH) return { headers, body: json };
+  // The lowest level, because compression runs on the JavaScript thread.
+  const compressedBody = gzipSync(strToU8(json), { level: 1 });
+  return { headers: { ...headers, 'content-encoding': 'gzip' }, body: compressedBody };
+}

@@ -1,0 +1,64 @@
+import type { Account } from '@cartload/domain/api/account';
+import type { PullResponse } from '@cartload/domain/api/sync';
+import { isEqual, noop, sumBy } from 'es-toolkit';
+
+import { pullCheckpoint, type SyncProgress } from '@/db/repositories/sync-checkpoint';
+
+import { requireAccount, type CycleContext } from './cycle-context';
+import { hasSameHistory } from './session-manager';
+
+export function canPullRecords({ device }: Account): boolean {
+  return device.access === 'full' || device.access === 'readOnly';
+}
+
+/** Returns a function that pulls and stores the next page, and resolves to true when more pages remain. */
+export function createPagePuller(context: CycleContext): () => Promise<boolean> {
+  const { api, database, sessionManager, status, writer, signal } = context;
+  let prefetch: { since: string; page: Promise<PullResponse> } | null = null;
+
+  function requestPage(since: string | undefined): Promise<PullResponse> {
+    return api.callRoute('pullRecords', { query: since ? { since } : {}, signal });
+  }
+
+  return async function pullPage() {
+    const previousAccount = requireAccount(context);
+    const checkpoint = await database.read(pullCheckpoint.get);
+    const since = checkpoint?.cursor;
+    const page = await (prefetch && prefetch.since === since ? prefetch.page : requestPage(since));
+    prefetch = null;
+
+    await sessionManager.updateAccount(page.account);
+    if (!isEqual(page.pendingCartSettings, status.getState().pendingCartSettings)) {
+      status.setState({ pendingCartSettings: page.pendingCartSettings });
+    }
+    if (!hasSameHistory(previousAccount, page.account)) return true;
+    if (!canPullRecords(page.account)) return false;
+
+    if (page.hasMore) {
+      // The next page downloads while this one is stored. Its failure is handled where it is awaited.
+      prefetch = { since: page.cursor, page: requestPage(page.cursor) };
+      prefetch.page.catch(noop);
+    }
+
+    const recordCount = sumBy(Object.values(page.records), (records) => records.length);
+    const restoreProgress = page.hasMore ? advanceProgress(checkpoint?.restoreProgress, page, recordCount) : null;
+    const nextCheckpoint = { cursor: page.cursor, restoreProgress };
+    if (recordCount > 0) {
+      await writer.commitBatch(page.records, (scope) => pullCheckpoint.set(scope, nextCheckpoint));
+    } else if (!isEqual(checkpoint, nextCheckpoint)) {
+      await database.write((connection) => pullCheckpoint.set(connection, nextCheckpoint));
+    }
+    status.setState({ progress: restoreProgress && { ...restoreProgress, direction: 'download' } });
+    return page.hasMore;
+  };
+}
+
+function advanceProgress(
+  progress: SyncProgress | null | undefined,
+  page: PullResponse,
+  recordCount: number,
+): SyncProgress | null {
+  const totalCount = page.totalRecordCount ?? progress?.totalCount;
+  if (!totalCount) return null;
+  return { completedCount: Math.min((progress?.completedCount ?? 0) + recordCount, totalCount), totalCount };
+}

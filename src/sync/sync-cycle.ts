@@ -1,0 +1,46 @@
+import { addedCartIds, renameDuplicateCarts } from '@/db/repositories/sync-carts';
+import { pullCheckpoint, storedLastSyncedAt } from '@/db/repositories/sync-checkpoint';
+
+import { isRecordMoveRequested } from './account-farm';
+import { getApiErrorCode, isPlanRequiredError } from './api-error';
+import { requireAccount, type CycleContext } from './cycle-context';
+import { canPullRecords, createPagePuller } from './pull';
+import { hasPushableRecords, pushPendingRecords } from './push';
+
+/**
+ * Pushes and pulls until the device and the server agree. A push precedes every page, so a new unload is backed up
+ * during a long restore. The cycle can be aborted at any request without losing a record.
+ */
+export async function runSyncCycle(context: CycleContext): Promise<void> {
+  const { api, database, sessionManager, signal } = context;
+  const pullPage = createPagePuller(context);
+  const isFarmChangePending = () => requireAccount(context).device.nextFarmId !== null;
+
+  // Only a device with a cursor can skip downloading the records that it pushes.
+  if (!(await database.read(pullCheckpoint.get))) await pullPage();
+
+  let hasMorePages: boolean;
+  do {
+    if (await hasPushableRecords(context)) await pushPendingRecords(context).catch(ignoreOutdatedAccountError);
+    if (isFarmChangePending()) await sessionManager.updateAccount(await api.callRoute('switchFarm', { signal }));
+    hasMorePages = await pullPage();
+    if (!hasMorePages) await resolveCartNames(context);
+  } while (hasMorePages || isFarmChangePending() || (await hasPushableRecords(context)));
+
+  await database.write(async (connection) => {
+    // No change of farm is pending, so a join whose response was lost did not succeed.
+    await isRecordMoveRequested.set(connection, null);
+    if (canPullRecords(requireAccount(context))) await storedLastSyncedAt.set(connection, new Date().toISOString());
+  });
+}
+
+/** These errors mean that the stored Account is outdated, which the following pull corrects. */
+function ignoreOutdatedAccountError(error: unknown): void {
+  if (getApiErrorCode(error) !== 'farmMismatch' && !isPlanRequiredError(error)) throw error;
+}
+
+async function resolveCartNames(context: CycleContext): Promise<void> {
+  if (canPullRecords(requireAccount(context)) && (await context.database.read(addedCartIds.get))) {
+    await context.farmData.write(renameDuplicateCarts, 'sync');
+  }
+}

@@ -1,0 +1,11 @@
+import type { Database } from '@/db/database';
+import type { FarmData } from '@/db/farm-data';
+import type { Services } from '@/services/services';
+
+/** The parts of the runtime that accounts and sync work on. */
+export interface SyncDevice {
+  services: Services;
+  deviceId: string;
+  database: Database;
+  farmData: FarmData;
+}
