@@ -45,7 +45,7 @@ export class PairingManager {
 
   async setIndicatorUnit(indicatorUnit: MassUnit): Promise<void> {
     const { pairing } = this.connection.state.getState();
-    if (pairing) await this.pair({ ...pairing, indicatorUnit });
+    if (pairing && pairing.indicatorUnit !== indicatorUnit) await this.pair({ ...pairing, indicatorUnit });
   }
 
   /** Handles a sync or a farm switch that left this device without its cart. */

@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useRuntime } from '@/context/runtime-context';
+import { getDefaultPairingAnswers, type PairingAnswers } from '@/scale/pairing-answers';
+import type { ScalePairing } from '@/scale/scale-events';
+
+import { useCatalog } from './use-catalog';
+import { useScaleProbe } from './use-scale-probe';
+
+export type PairingTarget = Pick<ScalePairing, 'scaleDeviceId' | 'scaleName'>;
+
+/** The state of pairing with target. The paired scale is not probed again, so that its connection stays open. */
+export function useScalePairing(target: PairingTarget, onPaired: (pairing: ScalePairing) => void) {
+  const { scale, deviceId } = useRuntime();
+  const { carts } = useCatalog();
+  const [existingPairing] = useState(() => {
+    const { pairing } = scale.state.getState();
+    return pairing?.scaleDeviceId === target.scaleDeviceId ? pairing : null;
+  });
+  const [answers, setAnswers] = useState<PairingAnswers>(() => ({
+    ...getDefaultPairingAnswers(carts, deviceId, target.scaleName),
+    ...existingPairing,
+  }));
+  const probe = useScaleProbe(existingPairing ? null : target.scaleDeviceId);
+  const mutation = useMutation({
+    mutationFn: (pairing: ScalePairing) => scale.pair(pairing, answers.cartId),
+    onSuccess: (_result, pairing) => onPaired(pairing),
+  });
+
+  const isUnitRequired = probe.result?.status === 'readable' && !probe.result.format.hasUnit;
+  const indicatorUnit = isUnitRequired ? answers.indicatorUnit : (answers.indicatorUnit ?? 'lb');
+  const { role, cartId } = answers;
+  const hasCartAnswer = role === 'watch' || cartId !== undefined;
+  const pairing = role && indicatorUnit && hasCartAnswer ? { ...target, role, indicatorUnit } : null;
+
+  return {
+    ...probe,
+    isProbing: !existingPairing && !probe.result,
+    isUnitRequired,
+    answers,
+    updateAnswers: (changes: PairingAnswers) => setAnswers({ ...answers, ...changes }),
+    isComplete: pairing !== null,
+    isSaving: mutation.isPending,
+    hasSaveFailed: mutation.isError,
+    savePairing: () => pairing && mutation.mutate(pairing),
+  };
+}
