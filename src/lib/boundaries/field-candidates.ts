@@ -1,0 +1,43 @@
+import { MAX_NAME_LENGTH } from '@cartload/domain/entities/common';
+import { acresSchema } from '@cartload/domain/entities/lists';
+import type { MultiPolygon } from 'geojson';
+
+import { groupByName } from '../list-names';
+import { calculateAcres } from './acres';
+import type { Outline } from './boundary-file';
+import { createBoundary } from './create-boundary';
+
+/** A field that a boundary file describes. */
+export interface FieldCandidate {
+  name: string;
+  outlines: Outline[];
+  boundary: MultiPolygon;
+  acres: number;
+  /** Tells the user why it cannot be imported. */
+  problem: string | null;
+}
+
+/** What text in an undeclared or unsupported code page decodes to. */
+const UNDECODED_CHARACTER_PATTERN = /[\uFFFD\u0080-\u009F]/;
+
+function findProblem(name: string, acres: number, isStorable: boolean): string | null {
+  if (UNDECODED_CHARACTER_PATTERN.test(name)) {
+    return 'Some letters in this name could not be read. Rename it, or export the file as UTF-8.';
+  }
+  if (name.length > MAX_NAME_LENGTH) return `This name is longer than ${MAX_NAME_LENGTH} characters. Rename it.`;
+  if (!isStorable) return 'This outline has too many separate parts to be one field.';
+  if (!acresSchema.safeParse(acres).success) return 'This outline is too large or too small to be a field.';
+  return null;
+}
+
+/** Outlines with the same name are the parts of one field. */
+export function createFieldCandidates(outlines: Outline[], getName: (outline: Outline) => string): FieldCandidate[] {
+  return groupByName(outlines, getName).map((parts) => {
+    const name = getName(parts[0]);
+    const polygons = parts.flatMap((part) => part.polygons);
+    const storableBoundary = createBoundary(polygons);
+    const boundary: MultiPolygon = storableBoundary ?? { type: 'MultiPolygon', coordinates: polygons };
+    const acres = calculateAcres(boundary);
+    return { name, outlines: parts, boundary, acres, problem: findProblem(name, acres, storableBoundary !== null) };
+  });
+}
