@@ -4,7 +4,7 @@ import { convertFromLb, type WeightUnit } from '@cartload/domain/units';
 import { findById } from '@/db/repositories/catalog';
 import { formatAmount } from '@/lib/format-number';
 
-const NO_CROP_HINT = 'Set a crop';
+export const NO_CROP_HINT = 'Set a crop';
 
 export interface CropWeight {
   cropId: string | null;
