@@ -10,9 +10,9 @@ import { seedTestLogins } from './server/seed-test-logins';
 import { DEV_SERVER_PORT } from './test-logins';
 
 async function startDevServer(): Promise<void> {
-  const { DATABASE_URL, PORT, SITE_DIRECTORY } = process.env;
-  const store = DATABASE_URL ? await openPostgresStore(DATABASE_URL) : createMemoryStore();
-  const app = await buildDevServer(store, { siteDirectory: SITE_DIRECTORY });
+  const databaseUrl = process.env.DATABASE_URL;
+  const store = databaseUrl ? await openPostgresStore(databaseUrl) : createMemoryStore();
+  const app = await buildDevServer(store, { siteDirectory: process.env.SITE_DIRECTORY });
   await seedTestLogins(app, store);
   const stopDemoTablets = await startDemoTablets(app, store);
 
@@ -23,9 +23,9 @@ async function startDevServer(): Promise<void> {
     await store.close();
   });
   // Every interface, so that a phone on the same network can connect.
-  const url = await app.listen({ host: '0.0.0.0', port: Number(PORT ?? DEV_SERVER_PORT) });
+  const url = await app.listen({ host: '0.0.0.0', port: Number(process.env.PORT ?? DEV_SERVER_PORT) });
   console.log(
-    `Dev server at ${url}, storing data in ${DATABASE_URL ? 'PostgreSQL' : 'memory (DATABASE_URL is not set)'}`,
+    `Dev server at ${url}, storing data in ${databaseUrl ? 'PostgreSQL' : 'memory (DATABASE_URL is not set)'}`,
   );
 }
 
