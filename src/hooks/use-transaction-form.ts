@@ -51,8 +51,8 @@ export function useTransactionForm(
     form,
     hasUnsavedChanges,
     closeForm,
-    // Stays true while the screen closes, so that a second press cannot add the load twice.
-    isSaving: saving.isPending || saving.isSuccess,
+    // True from validation until the screen has closed, so that a second press cannot add the load twice.
+    isSaving: form.formState.isSubmitting || saving.isPending || saving.isSuccess,
     submitForm: form.handleSubmit((values) => saving.mutate(values, { onSuccess: () => handleSaved(values) })),
   };
 }

@@ -8,6 +8,8 @@ import { formatAmount } from './format-number';
 import { formatNumberInput, parseNumberInput } from './number-input';
 
 const DECIMAL_COUNTS: Record<WeightUnit, number> = { lb: 0, kg: 0, bu: 2 };
+/** What deleting or adding one digit makes of a shown weight: "28,000" becomes "28,00" or "28,0000". */
+const BROKEN_GROUP_PATTERN = /,(\d{1,2}|\d{4,})\s*$/;
 
 interface WeightInputOptions {
   unit: WeightUnit;
@@ -40,6 +42,9 @@ function parseWeightInput(
 
   const amount = parseNumberInput(text, options);
   if ('message' in amount) return amount;
+  if (options.decimalSeparator !== ',' && BROKEN_GROUP_PATTERN.test(text)) {
+    return { message: 'Check the digits after the comma, or leave the comma out.' };
+  }
   if (amount.value === 0) return { message: 'Enter a weight greater than 0.' };
 
   const lbPerUnit = convertToLb(1, unit, testWeightLbPerBu);

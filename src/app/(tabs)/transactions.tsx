@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { SeasonPicker } from '@/components/pickers/season-picker';
 import { UnitPicker } from '@/components/pickers/unit-picker';
 import { BulkEditBar } from '@/components/transactions/bulk-edit-bar';
 import { TransactionFilterBar } from '@/components/transactions/transaction-filter-bar';
@@ -27,12 +26,7 @@ export default function TransactionsScreen() {
 
   const browsingProps = {
     title: 'Transactions',
-    actions: (
-      <>
-        {!days && <SeasonPicker />}
-        <UnitPicker />
-      </>
-    ),
+    actions: <UnitPicker />,
     floatingButton: canEdit && (
       <FloatingButton accessibilityLabel="Add load" onPress={() => router.push('/transactions/new')} />
     ),
@@ -61,7 +55,7 @@ export default function TransactionsScreen() {
       subtitle={days ? formatDayInterval(days) : `${seasonYear} harvest`}
       isScrollable={false}
     >
-      <TransactionFilterBar />
+      {!selectedIds && <TransactionFilterBar />}
       <TransactionList filter={filter} selection={selection} />
     </Screen>
   );

@@ -55,7 +55,6 @@ export function DayHeader({ day, filter, selection }: DayHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  // As high as its button, so that the rows stay in place when selection mode starts.
   header: { minHeight: layout.minTouchTarget, justifyContent: 'center', marginTop: spacing.xs },
   total: { maxWidth: '65%', textAlign: 'right' },
 });

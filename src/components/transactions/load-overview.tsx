@@ -12,7 +12,7 @@ import { RevertBanner } from './revert-banner';
 import { TransactionRowContent } from './transaction-row-content';
 
 const UNSTABLE_EXPLANATION =
-  'The weight never settled before or after this unload, usually because the cart was moving, so Cartload averaged the readings.';
+  'The scale was not steady at the start or end of this unload, usually because the cart was moving.';
 const RECOVERED_EXPLANATION =
   'The scale was disconnected during this unload. The weight is based on what the cart weighed before it disconnected and after it came back.';
 

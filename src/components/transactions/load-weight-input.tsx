@@ -38,7 +38,6 @@ export function LoadWeightInput({ label, initialWeightLb }: LoadWeightInputProps
       suffix={unit}
       error={error?.message}
       isNumeric
-      // Deleting one digit of "28,000" would leave "28,00", which is a decimal.
       selectTextOnFocus
       onChangeText={handleChangeText}
       onBlur={onBlur}

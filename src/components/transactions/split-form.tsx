@@ -37,7 +37,7 @@ export function SplitForm({ source }: { source: Transaction }) {
     defaultValues: createLoadFormValues(source),
     resolver: (values, ...rest) => zodResolver(createSplitFormSchema(values, source, context))(values, ...rest),
   });
-  const { isDirty, errors } = form.formState;
+  const { isDirty, isSubmitting, errors } = form.formState;
   const closeForm = useFormExit(isDirty);
   const values = useWatch({ control: form.control }) as LoadFormValues;
   const partWeightLb = parsePartWeightLb(values, source, context);
@@ -55,7 +55,13 @@ export function SplitForm({ source }: { source: Transaction }) {
       title={`Split ${title.toLowerCase()}`}
       subtitle={subtitle}
       isNarrow
-      footer={<Button label="Split" isBusy={splitting.isPending || splitting.isSuccess} onPress={submitForm} />}
+      footer={
+        <Button
+          label="Split"
+          isBusy={isSubmitting || splitting.isPending || splitting.isSuccess}
+          onPress={submitForm}
+        />
+      }
     >
       <Text color="foregroundMuted">
         Move part of this load to another field, truck or destination. The total stays the same, and it still counts as

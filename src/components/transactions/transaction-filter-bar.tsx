@@ -1,10 +1,10 @@
 import { LIST_ID_KEYS, LIST_NAMES, type ListItem, type ListName } from '@cartload/domain/entities/lists';
-import { partition } from 'es-toolkit';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LIST_APPEARANCE } from '@/components/lists/list-appearance';
 import { ListItemPicker } from '@/components/lists/list-item-picker';
+import { SeasonPicker } from '@/components/pickers/season-picker';
 import { Chip } from '@/components/ui/chip';
 import { spacing } from '@/constants/theme';
 import { findById } from '@/db/repositories/catalog';
@@ -61,38 +61,32 @@ export function TransactionFilterBar() {
       clearedParams: { [LIST_ID_KEYS[name]]: undefined },
     })),
   ];
-  const [activeChips, inactiveChips] = partition(chips, (chip) => chip.value !== null);
 
   return (
     <>
-      {/* Active filters come first, and the key scrolls back to them. */}
-      <ScrollView
-        key={activeChips.length}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
-      >
-        {activeChips.map(({ name, label, value, clearedParams }) => (
-          <Chip
-            key={name}
-            label={value ?? label}
-            accessibilityLabel={`Remove filter ${label}: ${value}`}
-            tone="primary"
-            trailingIcon="close"
-            onPress={() => setParams(clearedParams)}
-          />
-        ))}
-        {inactiveChips.map(({ name, label }) => (
-          <Chip
-            key={name}
-            label={label}
-            accessibilityLabel={`Filter by ${label.toLowerCase()}`}
-            trailingIcon="chevron-down"
-            onPress={() => setOpenPicker(name)}
-          />
-        ))}
-      </ScrollView>
+      <View style={styles.bar}>
+        {!days && <SeasonPicker />}
+        {chips.map(({ name, label, value, clearedParams }) =>
+          value === null ? (
+            <Chip
+              key={name}
+              label={label}
+              accessibilityLabel={`Filter by ${label.toLowerCase()}`}
+              trailingIcon="chevron-down"
+              onPress={() => setOpenPicker(name)}
+            />
+          ) : (
+            <Chip
+              key={name}
+              label={value}
+              accessibilityLabel={`Remove filter ${label}: ${value}`}
+              tone="primary"
+              trailingIcon="close"
+              onPress={() => setParams(clearedParams)}
+            />
+          ),
+        )}
+      </View>
       {openPicker === 'date' && <DateFilterSheet onSelect={applyParams} onClose={closePicker} />}
       {openPicker !== null && openPicker !== 'date' && (
         <ListItemPicker
@@ -108,6 +102,5 @@ export function TransactionFilterBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
+import { ListActivity } from '@/components/ui/list-activity';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroupItem } from '@/components/ui/row-group-item';
 import type { TransactionFilter } from '@/db/repositories/transaction-list';
@@ -53,21 +54,23 @@ export function TransactionList({ filter, selection }: TransactionListProps) {
   return (
     <QueryView query={query}>
       {() => (
-        <FlashList
-          // Another filter starts at the top.
-          key={JSON.stringify(filter)}
-          data={items}
-          extraData={today}
-          renderItem={renderItem}
-          keyExtractor={(item) => item.key}
-          getItemType={(item) => item.type}
-          ListHeaderComponent={<TransactionSummaryCard filter={filter} selection={selection} />}
-          onEndReached={query.loadNextPage}
-          onEndReachedThreshold={2}
-          // By default, the first load of a new day would be inserted above the visible area.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.content}
-        />
+        <ListActivity>
+          <FlashList
+            // Another filter starts at the top.
+            key={JSON.stringify(filter)}
+            data={items}
+            extraData={today}
+            renderItem={renderItem}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.type}
+            ListHeaderComponent={<TransactionSummaryCard filter={filter} selection={selection} />}
+            onEndReached={query.loadNextPage}
+            onEndReachedThreshold={2}
+            // By default, the first load of a new day would be inserted above the visible area.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+          />
+        </ListActivity>
       )}
     </QueryView>
   );

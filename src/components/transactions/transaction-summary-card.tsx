@@ -31,11 +31,6 @@ export function TransactionSummaryCard({ filter, selection }: TransactionSummary
       <View style={styles.figures}>
         <Text variant="caption">{summary ? formatCount(summary.loadCount, 'load') : 'Total'}</Text>
         <Text variant="figure">{total?.text ?? NO_VALUE}</Text>
-        {total?.hint ? (
-          <Text variant="caption" color="warning">
-            {total.hint}
-          </Text>
-        ) : null}
       </View>
       <View style={styles.actions}>
         {isSelecting && (
@@ -53,6 +48,11 @@ export function TransactionSummaryCard({ filter, selection }: TransactionSummary
           <Button label="Select" variant="tonal" isCompact onPress={() => selection.toggleIds([])} />
         )}
       </View>
+      {total?.hint ? (
+        <Text variant="caption" color="warning" style={styles.hint}>
+          {total.hint}
+        </Text>
+      ) : null}
     </Card>
   );
 }
@@ -60,5 +60,6 @@ export function TransactionSummaryCard({ filter, selection }: TransactionSummary
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
   figures: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  hint: { width: '100%' },
   actions: { flexDirection: 'row', gap: spacing.xs, marginLeft: 'auto' },
 });

@@ -5,7 +5,7 @@ import type { TimeRange } from '@cartload/domain/season';
 import type { FarmData } from '@/db/farm-data';
 import { listExportTransactionPage, listExportTransfers } from '@/db/repositories/export-records';
 
-/** Returns null when range has no transactions. Each page takes the lock anew, so an export never delays an unload. */
+/** Returns null when range has no transactions. Each page takes the lock anew, so unloads are saved meanwhile. */
 export async function buildTransactionsCsv(farmData: FarmData, range: TimeRange): Promise<string | null> {
   let page = await farmData.read((scope) => listExportTransactionPage(scope, range));
   if (page.length === 0) return null;
