@@ -28,7 +28,7 @@ export const MENU_GROUPS: MenuGroup[] = [
   {
     title: 'Farm',
     entries: [
-      createListEntry('fields', 'Acres, crops, landlords and boundaries'),
+      createListEntry('fields', 'Acres, landlords and boundaries'),
       createListEntry('trucks', 'Names and capacities'),
       createListEntry('destinations', 'Bins, bags, elevators and contracts'),
       createListEntry('crops', 'Test weights and standard moisture'),

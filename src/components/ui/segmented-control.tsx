@@ -6,7 +6,7 @@ import { createStyles } from '@/context/theme-context';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface SegmentedControlProps<Value extends string> {
+export interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string }[];

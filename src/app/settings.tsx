@@ -1,0 +1,40 @@
+import { AccountRows } from '@/components/account/account-rows';
+import { BackupRows } from '@/components/account/backup-rows';
+import { DisplayRows } from '@/components/settings/display-rows';
+import { RecordingSection } from '@/components/settings/recording-section';
+import { CsvExportRows } from '@/components/transactions/csv-export-rows';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { TwoColumns } from '@/components/ui/two-columns';
+import { useServices } from '@/context/runtime-context';
+
+export default function SettingsScreen() {
+  const { clientType } = useServices();
+  return (
+    <Screen title="Settings">
+      <TwoColumns
+        first={
+          <>
+            <Section title="Display">
+              <DisplayRows />
+            </Section>
+            {clientType === 'phone' && <RecordingSection />}
+          </>
+        }
+        second={
+          <>
+            <Section title="Backup">
+              <BackupRows />
+            </Section>
+            <Section title="Export">
+              <CsvExportRows />
+            </Section>
+            <Section title="Account and subscription">
+              <AccountRows />
+            </Section>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
