@@ -1,12 +1,8 @@
 // Prints one JSON line per field in a boundary file, or exits 1 with the message that the import screen shows.
-import '../node/self-global';
-
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createFieldCandidates } from '@/lib/boundaries/field-candidates';
-import { getOutlineName, guessNameProperty } from '@/lib/boundaries/outline-names';
-import { readOutlines } from '@/lib/boundaries/read-outlines';
+import { readFieldCandidates } from '../node/read-field-candidates';
 
 function reportFailure(message: string): void {
   console.error(message);
@@ -18,15 +14,9 @@ async function printFields([fileArgument, ...extraArguments]: string[]): Promise
   // npm runs a script in the project root, and INIT_CWD is where the command was typed.
   const filePath = path.resolve(process.env.INIT_CWD ?? '', fileArgument);
   const { size } = await stat(filePath);
-  const outlines = await readOutlines({
-    name: path.basename(filePath),
-    sizeBytes: size,
-    readBytes: () => readFile(filePath),
-  });
+  const file = { name: path.basename(filePath), sizeBytes: size, readBytes: () => readFile(filePath) };
 
-  const nameProperty = guessNameProperty(outlines);
-  const candidates = createFieldCandidates(outlines, (outline) => getOutlineName(outline, nameProperty));
-  for (const { name, acres, problem } of candidates) {
+  for (const { name, acres, problem } of await readFieldCandidates(file)) {
     if (problem) reportFailure(`${name}: ${problem}`);
     else console.log(JSON.stringify({ name, acres }));
   }

@@ -6,7 +6,7 @@ import { useServices } from '@/context/runtime-context';
 import { useToast } from '@/context/toast-context';
 import { BoundaryFileError, type Outline } from '@/lib/boundaries/boundary-file';
 import { createFieldCandidates, type FieldCandidate } from '@/lib/boundaries/field-candidates';
-import { importFields, matchCandidates } from '@/lib/boundaries/import-fields';
+import { importFields, matchCandidates, type MatchedCandidate } from '@/lib/boundaries/import-fields';
 import { getOutlineName, guessNameProperty } from '@/lib/boundaries/outline-names';
 import { readOutlines } from '@/lib/boundaries/read-outlines';
 import { formatCount } from '@/lib/format-number';
@@ -48,7 +48,7 @@ export function useBoundaryImport(outlines: Outline[]) {
   const [typedNames, setTypedNames] = useState(new Map<Outline, string>());
   const [excludedOutlines, setExcludedOutlines] = useState<Outline[]>([]);
   const closeForm = useFormExit(typedNames.size > 0);
-  const mutation = useFarmMutation((scope, selected: FieldCandidate[]) =>
+  const mutation = useFarmMutation((scope, selected: MatchedCandidate[]) =>
     importFields(scope, selected, currentSeasonYear),
   );
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { radii } from '@/constants/theme';
 import { createStyles, useTheme } from '@/context/theme-context';
@@ -53,10 +53,11 @@ export function FieldMap({ field, boundary }: { field: Field; boundary: MultiPol
           <Text variant="figure">{formatAcres(calculateAcres(boundary))}</Text>
         </View>
         {canEdit && (
-          <IconButton
-            icon="vector-square-remove"
-            label="Remove boundary"
-            color="foregroundMuted"
+          <Button
+            label="Remove"
+            accessibilityLabel="Remove boundary"
+            variant="plain"
+            isCompact
             onPress={removeBoundary}
           />
         )}
@@ -71,7 +72,7 @@ export function FieldMap({ field, boundary }: { field: Field; boundary: MultiPol
       {isError ? (
         <Badge icon="alert-circle-outline" tone="error" label="The unloads didn’t load" />
       ) : (
-        <Badge icon="circle-medium" iconColor="grain" label={legend} />
+        <Badge icon="circle" iconColor="grain" label={legend} />
       )}
     </Card>
   );

@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '@cartload/domain/entities/common';
 import { acresSchema } from '@cartload/domain/entities/lists';
+import { attempt, xor } from 'es-toolkit';
 import type { MultiPolygon } from 'geojson';
 
 import { groupByName } from '../list-names';
@@ -25,19 +26,32 @@ function findProblem(name: string, acres: number, isStorable: boolean): string |
     return 'Some letters in this name could not be read. Rename it, or export the file as UTF-8.';
   }
   if (name.length > MAX_NAME_LENGTH) return `This name is longer than ${MAX_NAME_LENGTH} characters. Rename it.`;
-  if (!isStorable) return 'This outline has too many separate parts to be one field.';
+  if (!isStorable) return 'This outline is tangled, or has too many separate parts to be one field.';
   if (!acresSchema.safeParse(acres).success) return 'This outline is too large or too small to be a field.';
   return null;
 }
+
+function createCandidate(name: string, outlines: Outline[]): FieldCandidate {
+  const polygons = outlines.flatMap((outline) => outline.polygons);
+  // Turf throws on some degenerate rings, which must not block the file's other fields.
+  const [, storableBoundary] = attempt(() => createBoundary(polygons));
+  const boundary: MultiPolygon = storableBoundary ?? { type: 'MultiPolygon', coordinates: polygons };
+  const acres = calculateAcres(boundary);
+  return { name, outlines, boundary, acres, problem: findProblem(name, acres, storableBoundary !== null) };
+}
+
+/** Keyed by a candidate's first outline, so that renaming one field does not simplify all the others again. */
+const candidateCache = new WeakMap<Outline, FieldCandidate>();
 
 /** Outlines with the same name are the parts of one field. */
 export function createFieldCandidates(outlines: Outline[], getName: (outline: Outline) => string): FieldCandidate[] {
   return groupByName(outlines, getName).map((parts) => {
     const name = getName(parts[0]);
-    const polygons = parts.flatMap((part) => part.polygons);
-    const storableBoundary = createBoundary(polygons);
-    const boundary: MultiPolygon = storableBoundary ?? { type: 'MultiPolygon', coordinates: polygons };
-    const acres = calculateAcres(boundary);
-    return { name, outlines: parts, boundary, acres, problem: findProblem(name, acres, storableBoundary !== null) };
+    const cached = candidateCache.get(parts[0]);
+    if (cached?.name === name && xor(cached.outlines, parts).length === 0) return cached;
+
+    const candidate = createCandidate(name, parts);
+    candidateCache.set(parts[0], candidate);
+    return candidate;
   });
 }

@@ -27,6 +27,10 @@ function getTypedAcres(field: Field, catalog: Catalog, seasonYear: number): numb
   return boundary && calculateAcres(boundary) === acres ? null : acres;
 }
 
+function indexByNameKey(fields: Field[]): Map<string, Field> {
+  return new Map(fields.map((field) => [getNameKey(field.name), field]));
+}
+
 /** Matches by name, or else by an identical boundary, which finds a field that was renamed after an import. */
 export function matchCandidates(
   candidates: FieldCandidate[],
@@ -34,7 +38,7 @@ export function matchCandidates(
   seasonYear: number,
 ): MatchedCandidate[] {
   const candidateNameKeys = new Set(candidates.map((candidate) => getNameKey(candidate.name)));
-  const fieldsByNameKey = new Map(catalog.fields.map((field) => [getNameKey(field.name), field]));
+  const fieldsByNameKey = indexByNameKey(catalog.fields);
   const otherFields = catalog.fields.filter((field) => !candidateNameKeys.has(getNameKey(field.name)));
   const otherFieldsByBoundary = new Map(otherFields.map((field) => [field.boundaryGeoJson, field]));
 
@@ -48,15 +52,23 @@ export function matchCandidates(
 }
 
 /** Adds or updates one field per candidate. The acres of an existing field change only from seasonYear on. */
-export async function importFields(scope: FarmScope, candidates: FieldCandidate[], seasonYear: number): Promise<void> {
-  // Matched again under the write lock, because a sync may have added a field since the preview.
-  const matches = matchCandidates(candidates, await loadCatalog(scope), seasonYear);
-  for (const { name, acres, boundaryGeoJson, existingField, typedAcres } of matches) {
-    if (!existingField) {
+export async function importFields(
+  scope: FarmScope,
+  candidates: MatchedCandidate[],
+  seasonYear: number,
+): Promise<void> {
+  // Read again under the write lock, because a sync may have added or changed a field since the preview.
+  const catalog = await loadCatalog(scope);
+  const fieldsByNameKey = indexByNameKey(catalog.fields);
+
+  for (const { name, acres, boundaryGeoJson, existingField } of candidates) {
+    const field = fieldsByNameKey.get(getNameKey(existingField?.name ?? name));
+    if (!field) {
       await insertListItem(scope, 'fields', { name, acres, boundaryGeoJson });
-    } else if (existingField.boundaryGeoJson !== boundaryGeoJson) {
-      await updateRecord(scope, 'fields', existingField.id, { boundaryGeoJson });
-      if (typedAcres === null) await saveFieldSeason(scope, existingField.id, seasonYear, { acres });
+    } else if (field.boundaryGeoJson !== boundaryGeoJson) {
+      await updateRecord(scope, 'fields', field.id, { boundaryGeoJson });
+      if (getTypedAcres(field, catalog, seasonYear) === null)
+        await saveFieldSeason(scope, field.id, seasonYear, { acres });
     }
   }
 }

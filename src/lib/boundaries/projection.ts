@@ -39,8 +39,12 @@ function createTransform(projection: string): (position: Position) => Position {
 export function createLonLatConverter(projection: string | undefined): (position: Position) => Position {
   const transform = projection ? createTransform(projection) : (position: Position) => position;
 
-  return function convertToLonLat([x = NaN, y = NaN]) {
-    if (!Number.isFinite(x) || !Number.isFinite(y)) throw new TypeError(`Position [${x}, ${y}] is not two numbers`);
+  return function convertToLonLat(position) {
+    // Some exporters write coordinates as text.
+    const [x = NaN, y = NaN] = position.map((value) => (typeof value === 'number' ? value : Number(value || NaN)));
+    if (!Number.isFinite(x) || !Number.isFinite(y)) {
+      throw new BoundaryFileError('A coordinate in this file is missing or is not a number. Export the file again.');
+    }
     const [lon = NaN, lat = NaN] = transform([x, y]);
     if (Math.abs(lon) <= 180 && Math.abs(lat) <= 90) return [lon, lat];
     throw new BoundaryFileError(

@@ -1,6 +1,7 @@
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Layer } from './boundary-file';
+import { BoundaryFileError, type Layer } from './boundary-file';
 
 const geoJsonSchema = z.looseObject({
   type: z.string().regex(/^(Feature|(Feature|Geometry)Collection|(Multi)?(Point|LineString|Polygon))$/),
@@ -9,7 +10,11 @@ const geoJsonSchema = z.looseObject({
 
 /** JSON that is not GeoJSON, such as the metadata in a farm software export, gives a layer without features. */
 export function readGeoJson(path: string, text: string): Layer {
-  const { data } = geoJsonSchema.safeParse(JSON.parse(text));
+  const [syntaxError, json] = attempt<unknown, Error>(() => JSON.parse(text));
+  if (syntaxError) {
+    throw new BoundaryFileError(`${path} is not valid JSON. It may be incomplete or edited by hand. Export it again.`);
+  }
+  const { data } = geoJsonSchema.safeParse(json);
   if (!data) return { path, features: [] };
 
   const singleFeature = data.type === 'Feature' ? data : { type: 'Feature', properties: {}, geometry: data };

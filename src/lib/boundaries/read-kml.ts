@@ -14,7 +14,10 @@ const DEFAULT_PLACEMARK_NAME_PATTERN = /^untitled polygon$/i;
 
 export function readKml(path: string, text: string): Layer {
   // onError receives the faults that the parser recovers from, such as a bare "&". A fatal one still throws.
-  const document = new DOMParser({ xmlns: IMPLIED_NAMESPACES, onError: noop }).parseFromString(text, 'text/xml');
+  const document = new DOMParser({ xmlns: IMPLIED_NAMESPACES, onError: noop, locator: false }).parseFromString(
+    text,
+    'text/xml',
+  );
   // Google Earth accepts a space after a comma, which togeojson takes for the end of a position.
   for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
     element.textContent = (element.textContent ?? '').replace(/,\s+/g, ',');
