@@ -39,6 +39,7 @@ export class FakeScale implements ScaleLink {
   /** The status after the user answers the permission prompt. */
   promptResult: BluetoothStatus = 'ready';
 
+  private readonly demoSamples = createDemoCartSamples(DEMO_SEED);
   private ramp = { startLb: 0, endLb: 0, startedAtMs: 0, rateLbPerS: 0 };
 
   getWeight(): number {
@@ -104,7 +105,7 @@ export class FakeScale implements ScaleLink {
 
   scan(listener: ScanListener): () => void {
     const timer = setInterval(() => {
-      if (this.isReachable()) [OTHER_DEVICE, MANUAL_SCALE, DEMO_SCALE].forEach((device) => listener.onDevice(device));
+      if (this.isReachable()) [OTHER_DEVICE, DEMO_SCALE, MANUAL_SCALE].forEach((device) => listener.onDevice(device));
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
   }
@@ -134,9 +135,8 @@ export class FakeScale implements ScaleLink {
   }
 
   private openStream(isDemo: boolean, listener: LinkListener): () => void {
-    const demoSamples = isDemo ? createDemoCartSamples(DEMO_SEED) : null;
     const sendFrames = () => {
-      const weightLb = demoSamples ? demoSamples.next().value.weightLb : this.getWeight();
+      const weightLb = isDemo ? this.demoSamples.next().value.weightLb : this.getWeight();
       const text = this.createFrames(weightLb, isDemo ? DEMO_MOISTURE_PCT : null);
       if (text) listener.onBytes(encodeText(text));
     };

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useRuntime } from '@/context/runtime-context';
 import { getDefaultPairingAnswers, type PairingAnswers } from '@/scale/pairing-answers';
+import { getReadingUnit } from '@/scale/scale-diagnostics';
 import type { ScalePairing } from '@/scale/scale-events';
 
 import { useCatalog } from './use-catalog';
@@ -28,8 +29,9 @@ export function useScalePairing(target: PairingTarget, onPaired: (pairing: Scale
     onSuccess: (_result, pairing) => onPaired(pairing),
   });
 
-  const isUnitRequired = probe.result?.status === 'readable' && !probe.result.format.hasUnit;
-  const indicatorUnit = isUnitRequired ? answers.indicatorUnit : (answers.indicatorUnit ?? 'lb');
+  const frame = probe.result?.status === 'readable' ? probe.result : null;
+  // The frame's unit is stored, so that weights stay correct if the indicator later stops sending it.
+  const indicatorUnit = frame?.format.hasUnit ? getReadingUnit(frame.reading) : answers.indicatorUnit;
   const { role, cartId } = answers;
   const hasCartAnswer = role === 'watch' || cartId !== undefined;
   const pairing = role && indicatorUnit && hasCartAnswer ? { ...target, role, indicatorUnit } : null;
@@ -37,7 +39,7 @@ export function useScalePairing(target: PairingTarget, onPaired: (pairing: Scale
   return {
     ...probe,
     isProbing: !existingPairing && !probe.result,
-    isUnitRequired,
+    isUnitRequired: frame?.format.hasUnit === false,
     answers,
     updateAnswers: (changes: PairingAnswers) => setAnswers({ ...answers, ...changes }),
     isComplete: pairing !== null,

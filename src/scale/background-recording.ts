@@ -10,7 +10,7 @@ import type { ScaleConnection } from './scale-connection';
 const MINUTE_MS = 60_000;
 /** Outlasts a meal or a repair, because Android cannot restart the execution until the app is opened. */
 const ABSENCE_TIMEOUT_MS = 120 * MINUTE_MS;
-/** The time between opening the app and starting the tractor. */
+/** The time between leaving the app and starting the tractor. */
 const FIRST_CONNECTION_TIMEOUT_MS = 15 * MINUTE_MS;
 /** A watching phone in a pocket would keep the bridge's only connection from the recording device. */
 const BACKGROUND_WATCH_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -46,8 +46,8 @@ export function startBackgroundRecording(
   function updateExecution(): void {
     const { pairing, status } = connection.state.getState();
     const remainingMs = expectedUntilMs - Date.now();
-    const isExpected = status === 'connecting' && remainingMs > 0;
-    if (isExpected) absenceDeadline.start(remainingMs, updateExecution);
+    const isExpected = status === 'connecting' && (remainingMs > 0 || execution.isAppInForeground());
+    if (isExpected && remainingMs > 0) absenceDeadline.start(remainingMs, updateExecution);
     else absenceDeadline.cancel();
 
     const shouldRun = pairing?.role === 'record' && (status === 'connected' || isExpected);
@@ -61,7 +61,8 @@ export function startBackgroundRecording(
 
   const unsubscribers = [
     connection.state.subscribe(({ status }, { status: previousStatus }) => {
-      if (status === previousStatus) return;
+      // A failed attempt is the only native event in a shed, where no location fix arrives.
+      if (status === previousStatus) return absenceDeadline.expireIfDue();
       if (status === 'idle') expectedUntilMs = 0;
       else expectScaleFor(previousStatus === 'connected' ? ABSENCE_TIMEOUT_MS : FIRST_CONNECTION_TIMEOUT_MS);
       updateExecution();
@@ -81,7 +82,6 @@ export function startBackgroundRecording(
     execution.onForegroundChange((isInForeground) => {
       if (isInForeground) {
         watchDeadline.cancel();
-        expectScaleFor(FIRST_CONNECTION_TIMEOUT_MS);
       } else if (connection.state.getState().pairing?.role === 'watch') {
         // Deferred, so that every listener receives the current reading before the `disconnected` event.
         watchDeadline.start(
@@ -89,6 +89,7 @@ export function startBackgroundRecording(
           () => void Promise.resolve().then(() => connection.disconnect()),
         );
       }
+      expectScaleFor(FIRST_CONNECTION_TIMEOUT_MS);
       updateExecution();
     }),
   ];

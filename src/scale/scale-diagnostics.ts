@@ -1,3 +1,5 @@
+import type { MassUnit } from '@cartload/domain/units';
+
 import type { FrameFormat } from './decoders/frame-format';
 import type { DecoderStatistics } from './decoders/stream-decoder';
 import type { ScaleConnection } from './scale-connection';
@@ -8,6 +10,10 @@ import { WeightLog } from './weight-log';
 const RECENT_WINDOW_MS = 3000;
 
 export type IndicatorReading = Exclude<ScaleReading, { type: 'moisture' }>;
+
+export function getReadingUnit(reading: IndicatorReading): MassUnit {
+  return reading.type === 'weight' && reading.basis.startsWith('kg') ? 'kg' : 'lb';
+}
 
 export interface DiagnosticsSnapshot {
   format: FrameFormat | null;

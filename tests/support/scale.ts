@@ -1,6 +1,8 @@
-import type { ScaleRuntime } from '@/runtime/scale-runtime';
-import type { ScalePairing } from '@/scale/scale-events';
+import { openCoreRuntime } from '@/runtime/core-runtime';
+import { startScaleRuntime, type ScaleRuntime } from '@/runtime/scale-runtime';
+import type { ScaleEvent, ScalePairing } from '@/scale/scale-events';
 
+import { createNodeServices } from '../../dev/node/create-node-services';
 import { MANUAL_SCALE } from '../../dev/services/fake-scale';
 
 /**
@@ -15,4 +17,13 @@ export async function pairTestScale(runtime: ScaleRuntime, overrides: Partial<Sc
     indicatorUnit: 'lb',
     ...overrides,
   });
+}
+
+/** Starts only the core and scale runtimes, and collects the scale's events. */
+export async function startScaleDevice(services = createNodeServices()) {
+  const core = await openCoreRuntime(services);
+  const { members, stop } = await startScaleRuntime(core);
+  const events: ScaleEvent[] = [];
+  members.scale.subscribe((event) => events.push(event));
+  return { ...core, ...members, services, events, stop };
 }

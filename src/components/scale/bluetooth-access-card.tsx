@@ -30,7 +30,7 @@ export function BluetoothAccessCard({ status }: { status: Exclude<BluetoothStatu
           icon="bluetooth-off"
           tone="warning"
           title="Bluetooth is off"
-          message="Turn on Bluetooth, and Cartload will carry on by itself."
+          message="Turn on Bluetooth, and Cartload will continue by itself."
           action={{ label: 'Open settings', onPress: () => deviceAccess.openSettings('bluetooth') }}
         />
       )}
