@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { DestinationDetail } from '@/components/destinations/destination-detail';
-import { EmptyView } from '@/components/ui/empty-view';
+import { NotFoundView } from '@/components/ui/not-found-view';
 import { Screen } from '@/components/ui/screen';
 import { findById } from '@/db/repositories/catalog';
 import { useCatalog } from '@/hooks/use-catalog';
-import { navigateBack } from '@/lib/navigation';
 
 export default function DestinationScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -14,13 +13,7 @@ export default function DestinationScreen() {
 
   return (
     <Screen title="Destination">
-      <EmptyView
-        icon="silo"
-        tone="neutral"
-        title="Destination not found"
-        message="It may have been deleted."
-        action={{ label: 'Go back', onPress: navigateBack }}
-      />
+      <NotFoundView icon="silo" title="Destination not found" />
     </Screen>
   );
 }

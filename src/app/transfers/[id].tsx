@@ -2,14 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { TransferForm } from '@/components/transfers/transfer-form';
 import { TransferSummary } from '@/components/transfers/transfer-summary';
-import { EmptyView } from '@/components/ui/empty-view';
+import { NotFoundView } from '@/components/ui/not-found-view';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useCapabilities } from '@/hooks/use-capabilities';
 import { useCatalog } from '@/hooks/use-catalog';
 import { usePreference } from '@/hooks/use-preferences';
 import { useTransferWithBalances } from '@/hooks/use-transfers';
-import { navigateBack } from '@/lib/navigation';
 import { createEditDraft } from '@/lib/totals/transfer-draft';
 
 export default function TransferScreen() {
@@ -37,13 +36,7 @@ export default function TransferScreen() {
           data ? (
             <TransferSummary transfer={data.transfer} />
           ) : (
-            <EmptyView
-              icon="swap-horizontal"
-              tone="neutral"
-              title="Transfer not found"
-              message="It may have been deleted."
-              action={{ label: 'Go back', onPress: navigateBack }}
-            />
+            <NotFoundView icon="swap-horizontal" title="Transfer not found" />
           )
         }
       </QueryView>

@@ -25,9 +25,10 @@ export function getCropName(crops: Crop[], cropId: string | null): string {
   return findById(crops, cropId)?.name ?? 'No crop';
 }
 
-/** For example "Corn 500 bu". */
-export function formatCropWeight(weight: CropWeight, unit: WeightUnit, crops: Crop[]): string {
-  return `${getCropName(crops, weight.cropId)} ${formatWeightTotal([weight], unit, crops).text}`;
+/** For example "Corn 500 bu", with no-break spaces in the weight so that a caption wraps between crops. */
+export function formatLabeledWeight(weight: CropWeight, unit: WeightUnit, crops: Crop[]): string {
+  const { text } = formatWeightTotal([weight], unit, crops);
+  return [getCropName(crops, weight.cropId), ...text.split(' ')].join('\u00A0');
 }
 
 export function formatDryCaptions(total: Total, crops: Crop[], acres: number | null = null): DryCaptions {
