@@ -1,4 +1,4 @@
-import type { BleManager } from 'react-native-ble-plx';
+import type { BleManager, ScanMode } from 'react-native-ble-plx';
 
 /** The part of BleManager that the link uses. */
 export type BleClient = Pick<
@@ -15,5 +15,6 @@ export type BleClient = Pick<
   | 'monitorCharacteristicForDevice'
 >;
 
-/** Values of the library's BleErrorCode, which cannot be imported without loading its native module. */
+// Values of the library's enums, which cannot be imported without loading its native module.
 export const BLE_ERROR_CODES = { characteristicNotFound: 404, locationServicesDisabled: 601 };
+export const LOW_LATENCY_SCAN_MODE: ScanMode.LowLatency = 2;

@@ -11,7 +11,7 @@ import type {
   ScaleLink,
   ScanListener,
 } from '../scale-link';
-import { BLE_ERROR_CODES, type BleClient } from './ble-client';
+import { BLE_ERROR_CODES, LOW_LATENCY_SCAN_MODE, type BleClient } from './ble-client';
 import { BleConnection } from './ble-connection';
 import { findSerialTransport } from './serial-transports';
 
@@ -76,8 +76,9 @@ export class BleScaleLink implements ScaleLink {
 
     async function startScan(client: BleClient): Promise<void> {
       if (isStopped) return;
-      // No service filter, because many bridges do not advertise their service.
-      await client.startDeviceScan(null, null, (error, device) => {
+      // No service filter, because many bridges do not advertise their service. Android's default low-power mode
+      // listens only briefly, and can miss a bridge that advertises about once a second.
+      await client.startDeviceScan(null, { scanMode: LOW_LATENCY_SCAN_MODE }, (error, device) => {
         if (error) handleError(error);
         else if (device) listener.onDevice(createNearbyDevice(device));
       });
