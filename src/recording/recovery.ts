@@ -1,7 +1,7 @@
 // Finds the weight that left the cart while the recorder could not follow it. A checkpoint holds the weight that no
 // record accounts for. An interruption freezes it until the detector knows the cart's level again, and the difference
 // becomes a prompt. The detector records only drops from that new level, so no weight is counted twice.
-import type { WeightSample } from '@/scale/scale-events';
+import type { ScaleEvent, WeightSample } from '@/scale/scale-events';
 
 import type { RecordingJournal } from './recording-journal';
 import type { RecordingSetup } from './recording-setup';
@@ -59,10 +59,11 @@ export function createRecovery(journal: RecordingJournal, createId: () => string
     dismissPrompt,
     releaseScale,
 
-    /** Freezes the checkpoint, and stores its latest value. */
-    beginInterruption(cause: InterruptionCause): void {
+    /** Freezes the checkpoint and stores its latest value, because event left the detector without a level. */
+    beginInterruption(event: ScaleEvent): void {
       if (interruptionCause === null && journal.state.getState().checkpoint) journal.stageChanges({});
-      if (interruptionCause !== 'disconnect') interruptionCause = cause;
+      if (event.type === 'disconnected') interruptionCause = 'disconnect';
+      else interruptionCause ??= event.type === 'fault' ? 'indicator' : 'disconnect';
     },
 
     /** Compares the frozen checkpoint with the cart's level. A manual start weight replaces the prompt. */

@@ -108,9 +108,7 @@ export function createUnloadTracker({ journal, reader, history, sensor, recovery
       const completedUnload = reader.handleEvent(event, getSetup().settings);
       if (event.type === 'moisture') sensor.addReading(event);
       if (event.type === 'weight') handleSample(event, completedUnload);
-      if (reader.getStatus(event.timeMs).baselineRawLb === null) {
-        recovery.beginInterruption(event.type === 'disconnected' ? 'disconnect' : 'indicator');
-      }
+      if (reader.getStatus(event.timeMs).baselineRawLb === null) recovery.beginInterruption(event);
     },
 
     startManualUnload(status: ScaleStatus): void {

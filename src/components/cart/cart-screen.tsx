@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { SyncStatusChip } from '@/components/account/sync-status-chip';
 import { Screen } from '@/components/ui/screen';
 import { layout, spacing } from '@/constants/theme';
 import { useTodayCaption } from '@/hooks/use-cart-activity';
@@ -36,7 +37,7 @@ export function CartScreen() {
   const truckFillCard = !isWatching && <TruckFillCard />;
 
   return (
-    <Screen title={cart?.name ?? 'Cart'} subtitle={todayCaption} isScrollable={false}>
+    <Screen title={cart?.name ?? 'Cart'} subtitle={todayCaption} actions={<SyncStatusChip />} isScrollable={false}>
       <View style={styles.columns}>
         {isWide && (
           <View style={styles.weightColumn}>

@@ -14,7 +14,7 @@ interface HeroFigureProps {
 export function HeroFigure({ label, value, color = 'onHero' }: HeroFigureProps) {
   const isWide = useIsWide();
   return (
-    <View accessible style={useStyles().figure}>
+    <View accessible role="img" aria-label={`${label}: ${value}`} style={useStyles().figure}>
       <Text variant="caption" color="onHeroMuted">
         {label}
       </Text>

@@ -24,7 +24,8 @@ export function ManualControls() {
   }
 
   async function cancelUnload() {
-    const unloadedLb = recorder.state.getState().checkpoint?.unloadedLb ?? 0;
+    const progress = recorder.live.getState().activeUnload ?? recorder.state.getState().checkpoint;
+    const unloadedLb = progress?.unloadedLb ?? 0;
     const isConfirmed =
       unloadedLb < recorder.setup.getState().settings.thresholdLb ||
       (await requestConfirmation({

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
+import { SCALE_PROBLEM_MESSAGES } from '@/components/scale/scale-messages';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
@@ -9,24 +9,23 @@ import { spacing } from '@/constants/theme';
 import { useRuntime } from '@/context/runtime-context';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useLiveValue } from '@/hooks/use-recorder';
+import { useDeviceAccess, useScaleState } from '@/hooks/use-scale';
 import type { ScaleConnectionState } from '@/scale/scale-events';
 
 function describeConnection({ pairing, status, problem }: ScaleConnectionState, isBluetoothReady: boolean): string {
   if (!pairing) return 'Connect the cart’s scale, and every unload records itself.';
   if (!isBluetoothReady) return 'Bluetooth is off, or Cartload isn’t allowed to use it.';
-  if (problem === 'noData' || problem === 'unreadableData' || problem === 'unsupportedDevice') {
-    return `${pairing.scaleName} is in range, but sends no readable weight.`;
-  }
+  if (problem && problem !== 'unreachable') return `${SCALE_PROBLEM_MESSAGES[problem].title}.`;
   if (status === 'connecting') return `Looking for ${pairing.scaleName}. It connects as soon as it’s on and in range.`;
   return `Connect to ${pairing.scaleName} to ${pairing.role === 'record' ? 'record unloads' : 'watch its weight'}.`;
 }
 
 /** The content of the weight card while no scale is connected. */
 export function NoScaleView() {
-  const { scale, deviceAccess } = useRuntime();
+  const { scale } = useRuntime();
   const isWide = useIsWide();
-  const connection = useStore(scale.state);
-  const isBluetoothReady = useStore(deviceAccess.state, (state) => state.bluetoothStatus === 'ready');
+  const connection = useScaleState();
+  const isBluetoothReady = useDeviceAccess().bluetoothStatus === 'ready';
   const linkLoss = useLiveValue((state) => connection.pairing && state.linkLoss);
   const hasManualStart = useLiveValue((state) => state.isUnloadInProgress);
   const canConnectInPlace = connection.pairing !== null && connection.status === 'idle' && isBluetoothReady;

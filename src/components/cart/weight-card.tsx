@@ -1,12 +1,11 @@
 import { useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { HeroCard } from '@/components/ui/hero-card';
 import { radii } from '@/constants/theme';
-import { useRuntime } from '@/context/runtime-context';
 import { createStyles } from '@/context/theme-context';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useLiveValue } from '@/hooks/use-recorder';
+import { useScaleState } from '@/hooks/use-scale';
 
 import { LiveWeight } from './live-weight';
 import { NoScaleView } from './no-scale-view';
@@ -23,7 +22,7 @@ export function WeightCard({ onEditMoisture }: { onEditMoisture(): void }) {
   const { width, height } = useWindowDimensions();
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   const isWide = useIsWide();
-  const isConnected = useStore(useRuntime().scale.state, (state) => state.status === 'connected');
+  const isConnected = useScaleState().status === 'connected';
   const isUnloading = useLiveValue((state) => state.isUnloadInProgress);
 
   return (

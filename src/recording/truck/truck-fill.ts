@@ -10,7 +10,7 @@ export interface TruckFill {
   truckName: string;
   capacityLb: number;
   storedLoad: TruckLoad;
-  /** Includes the active unload and the unloads that are not saved yet. */
+  /** Includes the active unload and the unloads that have no transaction yet. */
   loadedLb: number;
   /** While the gauge asks whether the truck is empty, loadedLb assumes that it is not. */
   question: EmptyTruckQuestion | null;

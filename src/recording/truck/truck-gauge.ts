@@ -39,7 +39,16 @@ export function startTruckGauge(
     return findById(farmData.catalog.getState().trucks, recorder.setup.getState().selection.truckId);
   }
 
-  function updateQuestion({ lastLoadedAtMs }: TruckLoad, isReceivingGrain: boolean): void {
+  /** The grain on the truck that has no transaction yet: unsaved unloads and unanswered recovery prompts. */
+  function listPendingLoads({ truckId, emptiedAt }: TruckLoad) {
+    const { unsavedUnloads } = recorder.writeStatus.getState();
+    return [
+      ...unsavedUnloads.map((unload) => ({ ...unload, timeMs: unload.endedAtMs })),
+      ...recorder.state.getState().recoveryPrompts,
+    ].filter(({ context, timeMs }) => context.selection.truckId === truckId && timeMs > Date.parse(emptiedAt));
+  }
+
+  function updateQuestion(lastLoadedAtMs: number | null, isReceivingGrain: boolean): void {
     const nowMs = Date.now();
     if (lastLoadedAtMs === null) {
       askedAtMs = null;
@@ -53,19 +62,18 @@ export function startTruckGauge(
 
   function updateFill(): void {
     if (!truck?.capacityLb || storedLoad?.truckId !== truck.id) return fill.setState(null, true);
-    const { id: truckId, name: truckName, capacityLb } = truck;
+    const { name: truckName, capacityLb } = truck;
     const { activeUnload } = recorder.live.getState();
-    const unsavedLb = sumBy(recorder.writeStatus.getState().unsavedUnloads, ({ context, weightLb }) =>
-      context.selection.truckId === truckId ? weightLb : 0,
-    );
-    const pendingLb = unsavedLb + (activeUnload?.unloadedLb ?? 0);
-    const loadedLb = storedLoad.weightLb + pendingLb;
+    const pendingLoads = listPendingLoads(storedLoad);
+    const activeLb = activeUnload?.unloadedLb ?? 0;
+    const loadedLb = storedLoad.weightLb + sumBy(pendingLoads, (load) => load.weightLb) + activeLb;
+    const lastLoadedAtMs = Math.max(storedLoad.lastLoadedAtMs ?? 0, ...pendingLoads.map((load) => load.timeMs));
 
     if (activeUnload) alarm.checkFill(capacityLb - loadedLb, activeUnload.flowLbPerSecond);
     else alarm.reset();
 
-    updateQuestion(storedLoad, pendingLb > 0);
-    const lastGrainAtMs = pendingLb > 0 ? Infinity : (storedLoad.lastLoadedAtMs ?? 0);
+    updateQuestion(lastLoadedAtMs || null, activeLb > 0);
+    const lastGrainAtMs = activeLb > 0 ? Infinity : lastLoadedAtMs;
     const question = askedAtMs === null ? null : { askedAtMs, hasLaterGrain: lastGrainAtMs > askedAtMs };
     const nextFill = { truckName, capacityLb, storedLoad, loadedLb, question };
     if (!isEqual(nextFill, fill.getState())) fill.setState(nextFill, true);

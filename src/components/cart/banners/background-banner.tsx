@@ -1,11 +1,8 @@
-import { useStore } from 'zustand';
-
 import { Banner } from '@/components/ui/banner';
-import { useRuntime } from '@/context/runtime-context';
+import { useDeviceAccess } from '@/hooks/use-scale';
 
 export function BackgroundBanner() {
-  const canRecordInBackground = useStore(useRuntime().deviceAccess.state, (state) => state.canRecordInBackground);
-  if (canRecordInBackground) return null;
+  if (useDeviceAccess().canRecordInBackground) return null;
   return (
     <Banner
       tone="warning"

@@ -3,11 +3,12 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/banner';
 import { useRuntime } from '@/context/runtime-context';
 import { useRecordingSetup } from '@/hooks/use-recorder';
+import { useDeviceAccess } from '@/hooks/use-scale';
 
 export function LocationBanner() {
   const { deviceAccess, recorder } = useRuntime();
   const { binding } = useRecordingSetup();
-  const { locationPermission, isLocationEnabled } = useStore(deviceAccess.state);
+  const { locationPermission, isLocationEnabled } = useDeviceAccess();
   const isLastFixMissing = useStore(recorder.writeStatus, (status) => status.isLastFixMissing);
   if (binding.role !== 'record') return null;
 

@@ -1,25 +1,24 @@
 import { router } from 'expo-router';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { useRuntime } from '@/context/runtime-context';
 import { useRecordingSetup } from '@/hooks/use-recorder';
+import { useScaleState } from '@/hooks/use-scale';
 
-/** Warns an operator whose device stopped recording without being asked to. */
+/** Shown on every paired device that does not record, because a takeover leaves the cab's device watching. */
 export function NotRecordingBanner() {
-  const { scale } = useRuntime();
-  const { binding } = useRecordingSetup();
-  const isTakenOver = useStore(scale.state, (state) => state.problem === 'takenOver');
-  if (!isTakenOver && binding.role !== 'displaced') return null;
+  const { role, cart } = useRecordingSetup().binding;
+  const { problem } = useScaleState();
+  if (role === 'record' || role === 'unpaired') return null;
 
-  const message =
-    isTakenOver || binding.cart?.recordingDeviceId
-      ? `Another device now records for ${binding.cart?.name ?? 'this cart'}.`
-      : 'This farm has no cart for this device.';
+  const isUnrequested = role === 'displaced' || problem === 'takenOver';
+  const reason = cart?.recordingDeviceId ? `Another device records for ${cart.name}.` : 'It only shows the weight.';
   return (
-    <Banner tone="error" icon="alert" title="This device isn’t recording unloads" message={message}>
-      <Button label="Record on this device" onPress={() => router.push('/scale')} />
-    </Banner>
+    <Banner
+      tone={isUnrequested ? 'error' : 'info'}
+      icon={isUnrequested ? 'alert' : 'eye'}
+      title="This device isn’t recording unloads"
+      message={`${reason} To record here, change the scale’s setup.`}
+      action={{ label: 'Setup', onPress: () => router.push('/scale') }}
+    />
   );
 }
