@@ -13,13 +13,6 @@ import { markAllRecordsPending } from '@/db/repositories/sync-outbox';
 /** True when the user chose to bring the records into a team. It is stored, because the join's response can be lost. */
 export const isRecordMoveRequested = defineDeviceValue<true>('isRecordMoveRequested');
 
-/** True when the server no longer knows previousAccount, whose farm then exists only on its devices. */
-function isRecreatedAccount(previousAccount: Account | null, account: Account): boolean {
-  return (
-    previousAccount?.role === 'owner' && previousAccount.email === account.email && previousAccount.uid !== account.uid
-  );
-}
-
 /** Activates account.farmId on a phone, which keeps the records of every account farm that it has used. */
 export async function switchPhoneFarm(
   scope: FarmScope,
@@ -31,7 +24,6 @@ export async function switchPhoneFarm(
   const isTeamJoin = previousAccount?.uid === account.uid && account.role === 'member';
   const shouldCopy =
     isLocalFarm ||
-    isRecreatedAccount(previousAccount, account) ||
     (isTeamJoin && (await isRecordMoveRequested.get(scope)));
   const recordCopy = { sourceFarmId: scope.farmId, includesSettings: account.role === 'owner' };
 

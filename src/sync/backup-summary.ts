@@ -1,6 +1,5 @@
 import { formatDayAndTime } from '@/lib/format-date';
 import { formatCount, formatNumber } from '@/lib/format-number';
-import { joinCaption } from '@/lib/format-text';
 
 import type { SyncStatus } from './sync-status';
 
@@ -8,6 +7,7 @@ export type BackupState =
   | 'noAccount'
   | 'otherBackupDevice'
   | 'noLicense'
+  | 'unsentEdits'
   | 'offline'
   | 'restoring'
   | 'backingUp'
@@ -18,6 +18,7 @@ export type BackupState =
 export function getBackupState(isSignedIn: boolean, status: SyncStatus): BackupState {
   if (!isSignedIn) return 'noAccount';
   if (status.access === 'otherBackupDevice' || status.access === 'noLicense') return status.access;
+  if (status.access === 'readOnly' && status.unsyncedCount > 0) return 'unsentEdits';
   if (status.failure === 'storage') return 'storageFailure';
   if (status.failure || !status.isOnline) return 'offline';
   if (status.progress?.direction === 'download') return 'restoring';
@@ -26,11 +27,8 @@ export function getBackupState(isSignedIn: boolean, status: SyncStatus): BackupS
   return status.invalidCount > 0 ? 'invalidRecords' : 'backedUp';
 }
 
-/** For example "1,500 of 4,000 records", or "3 records waiting · Last backup: Today, 2:41 PM". */
 export function formatBackupCaption({ progress, unsyncedCount, lastSyncedAt }: SyncStatus): string {
   if (progress) return `${formatNumber(progress.completedCount)} of ${formatCount(progress.totalCount, 'record')}`;
-  return joinCaption(
-    unsyncedCount > 0 && `${formatCount(unsyncedCount, 'record')} waiting`,
-    lastSyncedAt ? `Last backup: ${formatDayAndTime(lastSyncedAt)}` : 'No backup yet',
-  );
+  const timeLine = lastSyncedAt ? `Last backup: ${formatDayAndTime(lastSyncedAt)}` : 'No backup yet';
+  return unsyncedCount > 0 ? `${formatCount(unsyncedCount, 'record')} waiting\n${timeLine}` : timeLine;
 }

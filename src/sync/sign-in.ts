@@ -67,7 +67,10 @@ export function createSignInFlow(
     attempt,
     signInWithGoogle: () => signIn(() => services.googleSignIn.requestIdToken()),
     resumeRedirectSignIn: () => signIn(() => services.googleSignIn.takeLaunchIdToken()),
-    continueWithoutAccount: sessionManager.startLocalSession,
+    continueWithoutAccount() {
+ attempt.setState({ failure: null });
+ return sessionManager.startLocalSession();
+},
     hasSessionExpired: sessionManager.hasSessionExpired,
   };
 }

@@ -22,6 +22,12 @@ export const BACKUP_APPEARANCE: Record<BackupState, { label: string; icon: IconN
     message:
       'Your team’s plan has no license for you. This device still records, and backs up once the owner adds one.',
   },
+  unsentEdits: {
+    label: 'Not backed up',
+    icon: 'cloud-alert',
+    tone: 'warning',
+    message: 'Editing on the desktop needs Pro. Your last edits stay in this browser until the plan is renewed.',
+  },
   offline: {
     label: 'Saved offline',
     icon: 'cloud-off-outline',

@@ -8,8 +8,8 @@ import { useCapabilities } from '@/hooks/use-capabilities';
 import { useCatalog } from '@/hooks/use-catalog';
 import type { FarmNames } from '@/hooks/use-farm-names-form';
 
-function describeRecorder({ recordingDeviceId }: Cart, deviceId: string): string {
-  if (recordingDeviceId === null) return 'No device records for this cart.';
+function describeRecorder({ recordingDeviceId }: Cart, deviceId: string): string | undefined {
+  if (recordingDeviceId === null) return undefined;
   return `${recordingDeviceId === deviceId ? 'This' : 'Another'} device records for this cart.`;
 }
 

@@ -1,0 +1,21 @@
+// Reads and changes an account on the server, through a desktop session so that it takes no device's backup.
+import type { EntityName } from '@cartload/domain/entities/registry';
+import type { FastifyInstance } from 'fastify';
+
+import { setLicenseCount, signInClient } from '../../dev/server/injected-client';
+
+export async function grantLicenses(app: FastifyInstance, email: string, licenseCount: number): Promise<void> {
+  await setLicenseCount(await signInClient(app, email, { clientType: 'desktop' }), licenseCount);
+}
+
+/** Returns the stored records of the user's current farm, tombstones included. */
+export async function listServerRecords(app: FastifyInstance, email: string, entityName: EntityName) {
+  const { callRoute } = await signInClient(app, email, { clientType: 'desktop' });
+  let page = await callRoute('pullRecords', { query: {} });
+  const records: unknown[] = page.records[entityName] ?? [];
+  while (page.hasMore) {
+    page = await callRoute('pullRecords', { query: { since: page.cursor } });
+    records.push(...(page.records[entityName] ?? []));
+  }
+  return records;
+}
