@@ -78,7 +78,7 @@ export function useBoundaryImport(outlines: Outline[]) {
     setNameProperty,
     hasExclusions: excludedOutlines.length > 0,
     hasTypedNames: typedNames.size > 0,
-    isImporting: mutation.isPending,
+    isImporting: mutation.isPending || mutation.isSuccess,
     toggleAll: () => setExcludedOutlines(excludedOutlines.length > 0 ? [] : outlines),
     setIsSelected(candidate: FieldCandidate, isSelected: boolean) {
       setExcludedOutlines((isSelected ? difference : union)(excludedOutlines, candidate.outlines));

@@ -70,7 +70,8 @@ export function useListForm<Input extends FieldValues, Output extends FieldValue
     update.mutate({ id: item.id, changes }, { onSuccess: handleUpdated });
   }
 
-  const isSaving = isSubmitting || insert.isPending || update.isPending;
+  // Stays true after a save, so that a second press during the closing transition does not go back twice.
+  const isSaving = isSubmitting || [insert, update].some((mutation) => mutation.isPending || mutation.isSuccess);
   const form: ListForm = { listName, item, isSaving, saveForm: handleSubmit(saveValues), closeForm };
   return { form, control };
 }

@@ -63,7 +63,7 @@ export function ListItemPicker({ title, onClose, ...optionsProps }: ListItemPick
     <BottomSheet
       title={step === 'add' ? `New ${noun}` : `Discard this ${noun}?`}
       footer={footer}
-      onClose={quickAdd.isDirty ? () => setStep('confirmDiscard') : onClose}
+      onClose={quickAdd.isDirty ? () => setStep(step === 'add' ? 'confirmDiscard' : 'add') : onClose}
     >
       <QuickAddInputs listName={listName} quickAdd={quickAdd} />
     </BottomSheet>
