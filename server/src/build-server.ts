@@ -49,6 +49,10 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
 
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
+  // Otherwise a connection whose request finishes during shutdown stays open, and delays the exit.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   registerAuthentication(app, sessionTokens);
   await registerSecurityHeaders(app);
   await registerRateLimit(app, options.requestsPerMinute);

@@ -11,7 +11,7 @@ interface Page extends Omit<PullResponse, 'account' | 'records'> {
 }
 
 export async function pullRecords(store: Store, caller: Caller, requestedSince: string | undefined): Promise<Page> {
-  const since = requestedSince ?? OLDEST_TIMESTAMP;
+  const since = requestedSince && requestedSince > OLDEST_TIMESTAMP ? requestedSince : OLDEST_TIMESTAMP;
   if (!canReadFarm(caller)) {
     return { changes: [], cursor: since, hasMore: false, totalRecordCount: null, pendingCartSettings: [] };
   }

@@ -1,7 +1,6 @@
 import { MAX_BATCH_BYTE_COUNT, type Rejection } from '@cartload/domain/api/sync';
 import { timestampSchema } from '@cartload/domain/entities/common';
 import { ENTITY_SCHEMAS, type EntityName } from '@cartload/domain/entities/registry';
-import { orderBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { getJsonByteCount, type AnyRecord } from './records';
@@ -43,17 +42,17 @@ export function validateRecords(
   candidates: unknown[],
   farmId: string,
 ): { records: AnyRecord[]; rejections: Rejection[] } {
-  const records: AnyRecord[] = [];
+  const recordsById = new Map<string, AnyRecord>();
   const rejections: Rejection[] = [];
   for (const candidate of candidates) {
     const { data: record, error } = ENTITY_SCHEMAS[entityName].safeParse(candidate);
     const message = error ? formatIssue(error.issues[0]!) : findViolation(record, entityName, farmId);
     if (message !== null) {
       rejections.push({ entityName, id: candidateIdSchema.parse(candidate).id, reason: 'invalid', message });
-    } else if (record) {
+    } else if (record && record.updatedAt > (recordsById.get(record.id)?.updatedAt ?? '')) {
       repairText(record);
-      records.push(record);
+      recordsById.set(record.id, record);
     }
   }
-  return { records: uniqBy(orderBy(records, ['updatedAt'], ['desc']), (record) => record.id), rejections };
+  return { records: [...recordsById.values()], rejections };
 }

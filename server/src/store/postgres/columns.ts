@@ -1,5 +1,5 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { customType, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import { customType, type PgTable } from 'drizzle-orm/pg-core';
 
 const TIMESTAMP_TYPE = 'timestamp (3) with time zone';
 
@@ -9,21 +9,20 @@ export const isoTimestamp = customType<{ data: string; driverData: string }>({
   fromDriver: (value) => new Date(value).toISOString(),
 });
 
-export function formatIsoTimestamp(value: SQL | PgColumn): SQL<string> {
-  return sql`to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+export function formatIsoTimestamp(columnName: string): string {
+  return `to_char(${columnName} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-export function joinWithCommas(fragments: SQL[]): SQL {
-  return sql.join(fragments, sql`, `);
-}
-
-/** The expression for the current row of table as JSON, with the TypeScript property names and no serverUpdatedAt. */
-export function buildRowJson<Row>(table: PgTable): SQL<Row> {
+/**
+ * The expression for the current row of table as JSON, with the TypeScript property names and no serverUpdatedAt.
+ * It is plain text made of the schema's names, which spares rendering a fragment per column on every request.
+ */
+export function buildRowJson(table: PgTable): SQL {
   const properties = Object.entries(getTableColumns(table))
     .filter(([property]) => property !== 'serverUpdatedAt')
     .map(([property, column]) => {
-      const value = column.getSQLType() === TIMESTAMP_TYPE ? formatIsoTimestamp(column) : column;
-      return sql`${value} as ${sql.identifier(property)}`;
+      const columnName = `"${getTableName(table)}"."${column.name}"`;
+      return `${column.getSQLType() === TIMESTAMP_TYPE ? formatIsoTimestamp(columnName) : columnName} as "${property}"`;
     });
-  return sql`(select row_to_json(properties) from (select ${joinWithCommas(properties)}) as properties)`;
+  return sql.raw(`(select row_to_json(properties) from (select ${properties.join(', ')}) as properties)`);
 }

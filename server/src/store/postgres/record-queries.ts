@@ -6,7 +6,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { sum } from 'es-toolkit';
 
 import type { ChangeRange, RecordChange, RecordQueries } from '../store';
-import { buildRowJson, formatIsoTimestamp, joinWithCommas } from './columns';
+import { buildRowJson, formatIsoTimestamp } from './columns';
 import { ENTITY_TABLES, transactions } from './record-schema';
 
 function buildEntityUnion(buildSelect: (table: PgTable, entityName: EntityName) => SQL): SQL {
@@ -15,16 +15,14 @@ function buildEntityUnion(buildSelect: (table: PgTable, entityName: EntityName) 
 }
 
 function buildUpsert(table: PgTable, records: object[]): SQL {
-  const columns = Object.entries(getTableColumns(table)).map(([property, column]) => ({
-    name: sql`${sql.identifier(column.name)}`,
-    definition: sql`${sql.identifier(property)} ${sql.raw(column.getSQLType())}`,
-  }));
+  const columns = Object.entries(getTableColumns(table));
+  const names = columns.map(([, column]) => `"${column.name}"`);
+  const definitions = columns.map(([property, column]) => `"${property}" ${column.getSQLType()}`);
+  const assignments = names.map((name) => `${name} = excluded.${name}`);
   return sql`
-    insert into ${table} (${joinWithCommas(columns.map(({ name }) => name))})
-    select * from json_to_recordset(${JSON.stringify(records)})
-      as records(${joinWithCommas(columns.map(({ definition }) => definition))})
-    on conflict (farm_id, id)
-      do update set ${joinWithCommas(columns.map(({ name }) => sql`${name} = excluded.${name}`))}`;
+    insert into ${table} (${sql.raw(names.join(', '))})
+    select * from json_to_recordset(${JSON.stringify(records)}) as records(${sql.raw(definitions.join(', '))})
+    on conflict (farm_id, id) do update set ${sql.raw(assignments.join(', '))}`;
 }
 
 function buildChangesQuery(farmId: string, { since, until, maxRecordCount, maxByteCount }: ChangeRange): SQL {
@@ -37,7 +35,7 @@ function buildChangesQuery(farmId: string, { since, until, maxRecordCount, maxBy
   );
   return sql`
     select entity_name as "entityName", record_json as "json",
-      ${formatIsoTimestamp(sql`server_updated_at`)} as "serverUpdatedAt"
+      ${sql.raw(formatIsoTimestamp('server_updated_at'))} as "serverUpdatedAt"
     from (
       select *, sum(octet_length(record_json)) over (order by server_updated_at) as byte_count
       from (${changes} order by server_updated_at limit ${maxRecordCount}) as changes

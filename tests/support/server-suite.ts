@@ -1,0 +1,33 @@
+import { afterAll, afterEach, beforeAll, describe, jest } from '@jest/globals';
+
+import { startMemoryServer, startPostgresServer, type TestServer } from './server';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+
+const SERVER_STARTERS = { 'in memory': startMemoryServer, 'on PostgreSQL': startPostgresServer };
+
+/** Declares the tests of declareTests once per store. They share one server, which is set before the first test. */
+export function describeOnBothStores(
+  title: string,
+  declareTests: (server: TestServer) => void,
+  options?: Parameters<typeof startMemoryServer>[0],
+): void {
+  for (const [storeName, startServer] of Object.entries(SERVER_STARTERS)) {
+    describe(`${title} ${storeName}`, () => {
+      const server = { close: async () => {} } as TestServer;
+      beforeAll(async () => void Object.assign(server, await startServer(options)));
+      afterEach(() => void jest.useRealTimers());
+      afterAll(() => server.close());
+      declareTests(server);
+    });
+  }
+}
+
+/** Moves Date forward by durationMs and stops it there. Timers stay real, because sockets need them. */
+export function advanceClock(durationMs: number): void {
+  jest.useFakeTimers({
+    now: Date.now() + durationMs,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate', 'setTimeout', 'clearTimeout'],
+  });
+}
