@@ -23,7 +23,9 @@ export function PairedScaleCard({ pairing, status }: { pairing: ScalePairing; st
   return (
     <HeroCard style={styles.card}>
       <View style={styles.summary}>
-        <Badge tone="hero" {...STATUS_BADGES[status]} />
+        <View style={styles.status}>
+          <Badge tone="hero" {...STATUS_BADGES[status]} />
+        </View>
         <Text variant="title" color="onHero">
           {pairing.scaleName}
         </Text>
@@ -46,5 +48,6 @@ export function PairedScaleCard({ pairing, status }: { pairing: ScalePairing; st
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  summary: { alignItems: 'flex-start', gap: spacing.sm },
+  summary: { gap: spacing.sm },
+  status: { flexDirection: 'row' },
 });
