@@ -1,5 +1,6 @@
 import { AccountRows } from '@/components/account/account-rows';
 import { BackupRows } from '@/components/account/backup-rows';
+import { ExportKeySection } from '@/components/reports/export-key-section';
 import { DisplayRows } from '@/components/settings/display-rows';
 import { RecordingSection } from '@/components/settings/recording-section';
 import { CsvExportRows } from '@/components/transactions/csv-export-rows';
@@ -29,6 +30,7 @@ export default function SettingsScreen() {
             <Section title="Export">
               <CsvExportRows />
             </Section>
+            <ExportKeySection />
             <Section title="Account and subscription">
               <AccountRows />
             </Section>
