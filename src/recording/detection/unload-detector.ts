@@ -1,59 +1,101 @@
-import type { ActiveUnload, DetectorSample, UnloadDetector } from './detector-types';
+// Finds unloads in a stream of weights: exactly between two stable weights, and by estimate when the cart is moving.
+// This file prepares the samples and reports the results; transitions.ts decides. See docs/unload-detection.md.
+import type { ActiveUnload, DetectedUnload, UnloadDetector } from './detector-types';
+import { LEVEL_SECONDS, type Level } from './levels';
+import { createSampleClock } from './sample-clock';
+import { advanceStabilityWindow, isWindowStable } from './stability';
+import { calculateMedianLb, fitLine, type WeightPoint } from './statistics';
+import {
+  calculateRecentMedianLb,
+  getPointsSince,
+  handleAverage,
+  handleStableSample,
+  type DetectorState,
+  type Transition,
+} from './transitions';
+import { createWeightCurve } from './weight-curve';
+import { appendSample, createWeightHistory, getLiveWeightLb, restartAverages } from './weight-history';
 
-const STABLE_DURATION_MS = 3000;
-const STABLE_RANGE_LB = 20;
-const MAX_SAMPLE_INTERVAL_MS = 2500;
+const INITIAL_STATE: DetectorState = { phase: 'initial', baseline: null };
 
 export function createUnloadDetector(initialThresholdLb: number): UnloadDetector {
+  const clock = createSampleClock();
   let thresholdLb = initialThresholdLb;
-  let samples: DetectorSample[] = [];
-  let baseline: DetectorSample | null = null;
-  let activeUnload: ActiveUnload | null = null;
+  let state = INITIAL_STATE;
+  let history = createWeightHistory();
+  let stabilityWindow: WeightPoint[] = [];
   let isStable = false;
 
-  return {
-    addSample(sample) {
-      const intervalMs = sample.timeMs - (samples.at(-1)?.timeMs ?? sample.timeMs);
-      if (intervalMs < 0 || intervalMs > MAX_SAMPLE_INTERVAL_MS) samples = [];
-      samples.push(sample);
-      while (samples.length > 1 && samples[1]!.timeMs <= sample.timeMs - STABLE_DURATION_MS) samples.shift();
-      const weightsLb = samples.map(({ weightLb }) => weightLb);
-      isStable =
-        sample.timeMs - samples[0]!.timeMs >= STABLE_DURATION_MS &&
-        samples.every(({ isApproximate }) => !isApproximate) &&
-        Math.max(...weightsLb) - Math.min(...weightsLb) < STABLE_RANGE_LB;
+  function describeUnload(start: Level, end: Level): DetectedUnload {
+    return {
+      weightLb: start.weightLb - end.weightLb,
+      startedAtMs: clock.toSampleTimeMs(start.elapsedMs),
+      endedAtMs: clock.toSampleTimeMs(end.elapsedMs),
+      isEstimated: start.kind !== 'stable' || end.kind !== 'stable',
+      weightCurve: createWeightCurve(start, end, history.averages),
+    };
+  }
 
-      const start = baseline;
-      if (isStable) baseline = sample;
-      activeUnload = null;
-      if (!start || start.weightLb - sample.weightLb < thresholdLb) return null;
-      const weightLb = start.weightLb - sample.weightLb;
-      const startedAtMs = start.timeMs;
-      if (!isStable) {
-        const flowLbPerSecond = Math.max(0, ((weightsLb[0]! - sample.weightLb) * 1000) / STABLE_DURATION_MS);
-        activeUnload = { startedAtMs, startWeightLb: start.weightLb, unloadedLb: weightLb, flowLbPerSecond };
-        return null;
-      }
-      const endedAtMs = samples[0]!.timeMs;
-      const weightCurve = {
-        durationMs: Math.max(0, endedAtMs - startedAtMs),
-        weightsLb: [start.weightLb, sample.weightLb],
-      };
-      return { weightLb, startedAtMs, endedAtMs, isEstimated: false, weightCurve };
+  function describeActiveUnload(start: Level): ActiveUnload {
+    return {
+      startedAtMs: clock.toSampleTimeMs(start.elapsedMs),
+      startWeightLb: start.weightLb,
+      unloadedLb: Math.max(0, start.weightLb - getLiveWeightLb(history)),
+      flowLbPerSecond: Math.max(0, fitLine(getPointsSince(history.recentSamples, start)).flowLbPerSecond),
+    };
+  }
+
+  function applyTransition({ state: nextState, unload }: Transition): DetectedUnload | null {
+    const detectedUnload = unload ? describeUnload(unload.start, unload.end) : null;
+    // The decline that just ended must not be confirmed a second time.
+    if (state.phase !== 'idle' && nextState.phase === 'idle') history.averages = history.averages.slice(-LEVEL_SECONDS);
+    state = nextState;
+    return detectedUnload;
+  }
+
+  return {
+    addSample({ timeMs, weightLb, isApproximate }) {
+      const { elapsedMs, isAfterGap } = clock.advanceTo(timeMs);
+      const sample = { elapsedMs, weightLb };
+      if (isAfterGap || isApproximate) stabilityWindow = [];
+      if (!isApproximate) advanceStabilityWindow(stabilityWindow, sample);
+      isStable = isWindowStable(stabilityWindow);
+
+      const hasNewAverage = appendSample(history, sample);
+      if (!isStable) return hasNewAverage ? applyTransition(handleAverage(state, history, thresholdLb)) : null;
+
+      // The first samples of a slow flow still count as stable, and the median ignores them.
+      const stablePoint = { elapsedMs, weightLb: Math.round(calculateMedianLb(stabilityWindow)) };
+      const unload = applyTransition(handleStableSample(state, stablePoint, history, thresholdLb));
+      restartAverages(history, stablePoint);
+      return unload;
     },
-    getStatus: () => ({ isStable, activeUnload, baselineWeightLb: baseline?.weightLb ?? null }),
+    getStatus: () => ({
+      isStable,
+      activeUnload: state.phase === 'unloading' ? describeActiveUnload(state.baseline) : null,
+      baselineWeightLb:
+        state.phase === 'initial' ? null : (state.baseline?.weightLb ?? calculateRecentMedianLb(history.averages)),
+    }),
     setThreshold(nextThresholdLb) {
       thresholdLb = nextThresholdLb;
     },
     convertWeights(convertWeightLb) {
-      const convertSample = (sample: DetectorSample) => ({ ...sample, weightLb: convertWeightLb(sample.weightLb) });
-      samples = samples.map(convertSample);
-      baseline &&= convertSample(baseline);
+      function convertPoint<Point extends WeightPoint>(point: Point): Point {
+        return { ...point, weightLb: convertWeightLb(point.weightLb) };
+      }
+      if (state.baseline) state = { ...state, baseline: convertPoint(state.baseline) };
+      stabilityWindow = stabilityWindow.map(convertPoint);
+      history = {
+        rawSamples: history.rawSamples.map(convertPoint),
+        recentSamples: history.recentSamples.map(convertPoint),
+        lastMean: history.lastMean && convertPoint(history.lastMean),
+        averages: history.averages.map(convertPoint),
+      };
     },
     reset() {
-      samples = [];
-      baseline = null;
-      activeUnload = null;
+      state = INITIAL_STATE;
+      history = createWeightHistory();
+      stabilityWindow = [];
       isStable = false;
     },
   };

@@ -1,0 +1,107 @@
+// A level is the cart's weight while no grain moves. These functions measure the levels on each side of an unload.
+import { maxBy, windowed } from 'es-toolkit';
+
+import {
+  calculateMeanLb,
+  calculateMedianLb,
+  calculateRangeLb,
+  fitLine,
+  fitRampStart,
+  type WeightPoint,
+} from './statistics';
+
+export interface Level extends WeightPoint {
+  /** `parked` is at rest without being stable: the auger vibrates, or the last digit alternates. */
+  kind: 'stable' | 'parked' | 'moving';
+}
+
+/** Averaged auger vibration, or a step of a 50 lb graduation, stays in this range. A moving cart seldom does. */
+const PARKED_RANGE_LB = 70;
+/** A cart slows down beside the truck, so the seconds next to the flow are the least disturbed. */
+export const LEVEL_SECONDS = 6;
+/** A gate opens gradually, so grain flows for this long before the fitted ramp. */
+const GATE_OPENING_SECONDS = 1;
+/** The last grain slides out slowly, so it flows for this long after the fitted ramp. */
+const CLEANOUT_SECONDS = 4;
+/** Only the part of the ramp next to the level is fitted, because the operator may change the flow elsewhere. */
+const RAMP_FIT_DROP_LB = 2000;
+/** The fitted range depends on the level, and the level on the fit. The two agree after this many passes. */
+const RAMP_FIT_PASS_COUNT = 3;
+/** Load transfer at the hitch lasts a few seconds, so it cancels only over this duration. */
+const LONG_LEVEL_SECONDS = 12;
+/** Longer than any decline takes to be confirmed, or to be found complete. */
+const SEARCH_SECONDS = 90;
+/** Under half the flow of the slowest auger, and above the trend that ordinary ground produces. */
+export const MIN_FLOW_LB_PER_SECOND = 30;
+/** A combine unloads at 2 bu/s or more. */
+const MIN_FILL_LB_PER_SECOND = 110;
+/** Ground does not sustain the rise of a fill for this long. */
+const FILL_SECONDS = 30;
+
+/** The median ignores the first or last second of a flow. */
+function calculateLevel(points: WeightPoint[], kind: Level['kind']): Level {
+  return { kind, elapsedMs: points.at(-1)!.elapsedMs, weightLb: Math.round(calculateMedianLb(points)) };
+}
+
+function isParked(window: WeightPoint[]): boolean {
+  return window.length === LEVEL_SECONDS && calculateRangeLb(window) <= PARKED_RANGE_LB;
+}
+
+function isFilling(points: WeightPoint[]): boolean {
+  return -fitLine(points).flowLbPerSecond > MIN_FILL_LB_PER_SECOND;
+}
+
+export function measureCurrentLevel(averages: WeightPoint[]): Level {
+  const window = averages.slice(-LEVEL_SECONDS);
+  return calculateLevel(window, isParked(window) ? 'parked' : 'moving');
+}
+
+/** Returns up to count points that end at lastIndex, and at least the first point. */
+function takePointsUntil(points: WeightPoint[], lastIndex: number, count: number): WeightPoint[] {
+  return points.slice(0, Math.max(0, lastIndex) + 1).slice(-count);
+}
+
+function findRampStartIndex(points: WeightPoint[]): number {
+  function refineIndex(index: number): number {
+    const levelLb = calculateMedianLb(takePointsUntil(points, index, LONG_LEVEL_SECONDS));
+    const lastRampIndex = points.findLastIndex(({ weightLb }) => weightLb > levelLb - RAMP_FIT_DROP_LB) + 1;
+    return points.indexOf(fitRampStart(points.slice(Math.max(0, index - LONG_LEVEL_SECONDS), lastRampIndex + 1)));
+  }
+  // The weight has fallen faster than the minimum flow ever since this point. Bounce can make it early.
+  const peak = maxBy(points, ({ elapsedMs, weightLb }) => weightLb + (MIN_FLOW_LB_PER_SECOND * elapsedMs) / 1000)!;
+  let index = points.indexOf(peak);
+  for (let passIndex = 0; passIndex < RAMP_FIT_PASS_COUNT; passIndex += 1) index = refineIndex(index);
+  return index;
+}
+
+function measureLevelBeforeRamp(points: WeightPoint[], transitionSeconds: number): Level {
+  const rampIndex = findRampStartIndex(points);
+  const nearbyPoints = takePointsUntil(points, rampIndex, LONG_LEVEL_SECONDS);
+  const parkedWindow = windowed(nearbyPoints, LEVEL_SECONDS).findLast(isParked);
+  if (parkedWindow) return calculateLevel(parkedWindow, 'parked');
+
+  // When a fill adjoins the unload there is no level to average, only the turning point.
+  const shortLevelPoints = takePointsUntil(points, rampIndex - transitionSeconds, LEVEL_SECONDS);
+  if ([shortLevelPoints, nearbyPoints, takePointsUntil(points, rampIndex, FILL_SECONDS)].every(isFilling)) {
+    return calculateLevel([maxBy(nearbyPoints, ({ weightLb }) => weightLb)!], 'moving');
+  }
+
+  const level = calculateLevel(takePointsUntil(points, rampIndex - transitionSeconds, LONG_LEVEL_SECONDS), 'moving');
+  return { ...level, weightLb: Math.round((level.weightLb + calculateMeanLb(shortLevelPoints)) / 2) };
+}
+
+/** Negating both axes turns a ramp followed by a level into a level followed by a ramp. */
+function mirrorPoint<Point extends WeightPoint>(point: Point): Point {
+  return { ...point, elapsedMs: 0 - point.elapsedMs, weightLb: 0 - point.weightLb };
+}
+
+/** The level before the decline with which averages ends. Its elapsedMs is the start of the flow. */
+export function measureStartLevel(averages: WeightPoint[]): Level {
+  return measureLevelBeforeRamp(averages.slice(-SEARCH_SECONDS), GATE_OPENING_SECONDS);
+}
+
+/** The level after the last decline in averages. Its elapsedMs is the end of the flow. */
+export function measureEndLevel(averages: WeightPoint[]): Level {
+  const mirroredPoints = averages.slice(-SEARCH_SECONDS).map(mirrorPoint).reverse();
+  return mirrorPoint(measureLevelBeforeRamp(mirroredPoints, CLEANOUT_SECONDS));
+}
