@@ -1,3 +1,5 @@
+import { FakeBilling } from './fake-billing';
+
 export function createProStandIns() {
-  return {};
+  return { storeBilling: new FakeBilling(), privacyPolicyUrl: 'https://example.com/privacy' };
 }

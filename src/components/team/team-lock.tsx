@@ -1,0 +1,51 @@
+import { MIN_TEAM_LICENSE_COUNT } from '@cartload/domain/plans';
+import { router } from 'expo-router';
+
+import { HeroHeading } from '@/components/account/hero-heading';
+import { Button } from '@/components/ui/button';
+import { HeroCard } from '@/components/ui/hero-card';
+import { ItemRow } from '@/components/ui/item-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { useAccount } from '@/hooks/use-account';
+import { useEntitlement } from '@/hooks/use-billing';
+import { formatCount } from '@/lib/format-number';
+
+import { JoinTeamRow } from './join-team-row';
+import { RemainingMembers } from './remaining-members';
+
+export function TeamLock() {
+  const isSignedIn = useAccount() !== null;
+  const { tier, licenseCount } = useEntitlement();
+  return (
+    <>
+      <HeroCard>
+        <HeroHeading
+          icon="lock"
+          title={`Team requires ${MIN_TEAM_LICENSE_COUNT} Pro licenses`}
+          caption={
+            tier === 'pro' ? `Your plan has ${formatCount(licenseCount, 'license')}.` : 'You are on the free plan.'
+          }
+        />
+        <Button label="See plans" variant="heroPrimary" onPress={() => router.push('/upgrade')} />
+      </HeroCard>
+      <JoinTeamRow />
+      {isSignedIn && <RemainingMembers />}
+      <Section title="What a team gets">
+        <RowGroup>
+          <ItemRow
+            icon="access-point"
+            title="Live carts"
+            caption="Every cart’s weight, field and truck, from anywhere"
+          />
+          <ItemRow
+            icon="tune-vertical"
+            title="Remote settings"
+            caption="Change a cart’s setup without calling the cab"
+          />
+          <ItemRow icon="account-group" title="Shared records" caption="The whole crew adds to the same harvest" />
+        </RowGroup>
+      </Section>
+    </>
+  );
+}

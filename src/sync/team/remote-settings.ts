@@ -1,0 +1,110 @@
+// Applies the owner's remote change to this device's cart, between unloads and once per version.
+import type { PendingCartSettings, SettingsChange } from '@cartload/domain/api/carts';
+import { isEqual, noop } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { FarmData } from '@/db/farm-data';
+import { findDeviceCart, updateCartSettings } from '@/db/repositories/carts';
+import { defineDeviceValue } from '@/db/repositories/device-state';
+import type { Recorder } from '@/recording/recorder';
+
+import type { ApiClient } from '../api-client';
+import type { SyncEngine } from '../sync-engine';
+
+export interface RemoteSettingsState {
+  /** Received but not applied yet. */
+  pendingSettings: SettingsChange | null;
+  /** Applied, until the operator dismisses the notice. */
+  appliedSettings: SettingsChange | null;
+}
+
+interface RemoteSettingsDependencies {
+  deviceId: string;
+  farmData: FarmData;
+  recorder: Pick<Recorder, 'live'>;
+  api: ApiClient;
+  sync: Pick<SyncEngine, 'status' | 'syncNow'>;
+}
+
+const storedAppliedChange = defineDeviceValue<PendingCartSettings>('appliedRemoteChange');
+
+export async function startRemoteSettings({
+  deviceId,
+  farmData,
+  recorder,
+  api,
+  sync,
+}: RemoteSettingsDependencies): Promise<{ state: StoreApi<RemoteSettingsState>; stop(): void }> {
+  const state = createStore<RemoteSettingsState>(() => ({ pendingSettings: null, appliedSettings: null }));
+  let appliedChange = await farmData.read(storedAppliedChange.get);
+  let isProcessing = false;
+  let isStopped = false;
+
+  const canApply = () => !isStopped && !recorder.live.getState().isUnloadInProgress;
+
+  function findChange(): PendingCartSettings | undefined {
+    const cart = findDeviceCart(farmData.catalog.getState().carts, deviceId);
+    return sync.status.getState().pendingCartSettings.find(({ cartId }) => cartId === cart?.id);
+  }
+
+  async function applyChange(change: PendingCartSettings): Promise<boolean> {
+    if (isEqual(change, appliedChange)) return true;
+    const isApplied = await farmData.write(async (scope) => {
+      // An unload can start while this write waits for the lock.
+      if (!canApply()) return false;
+      await updateCartSettings(scope, change.cartId, change.settings);
+      await storedAppliedChange.set(scope, change);
+      return true;
+    });
+    if (!isApplied) return false;
+
+    appliedChange = change;
+    const appliedSettings = { ...state.getState().appliedSettings, ...change.settings };
+    state.setState({ pendingSettings: null, appliedSettings });
+    return true;
+  }
+
+  async function processChange(): Promise<void> {
+    // The cart's pulled edits, such as a new name, must be stored first, or this later write would replace them.
+    await sync.syncNow();
+    const change = findChange();
+    // The cart is pushed before the acknowledgement, so Team never shows the previous values as current.
+    if (!change || !(await applyChange(change)) || !(await sync.syncNow())) return;
+    await api.callRoute('acknowledgeCartSettings', {
+      params: { id: change.cartId },
+      body: { version: change.version },
+    });
+    await sync.syncNow();
+  }
+
+  function checkForChange(): void {
+    const change = findChange();
+    const isApplied = isEqual(change, appliedChange);
+    state.setState({ pendingSettings: change && !isApplied ? change.settings : null });
+    if (!change || isProcessing || !canApply()) return;
+    if (isApplied && sync.status.getState().failure) return;
+
+    isProcessing = true;
+    // After a failure the server repeats the change in the next pull.
+    void processChange()
+      .catch(noop)
+      .finally(() => {
+        isProcessing = false;
+      });
+  }
+
+  const unsubscribers = [
+    sync.status.subscribe(checkForChange),
+    recorder.live.subscribe((live, previousLive) => {
+      if (previousLive.isUnloadInProgress && !live.isUnloadInProgress) checkForChange();
+    }),
+  ];
+
+  return {
+    state,
+    stop() {
+      isStopped = true;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}
