@@ -1,3 +1,5 @@
+import { RemoteChangeBanner } from '@/components/team/remote-change-banner';
+
 import { BackgroundBanner } from './background-banner';
 import { LocationBanner } from './location-banner';
 import { NotRecordingBanner } from './not-recording-banner';
@@ -11,6 +13,7 @@ export function CartBanners() {
       <WriteFailureBanner />
       <NotRecordingBanner />
       <RecoveryBanner />
+      <RemoteChangeBanner />
       <BackgroundBanner />
       <LocationBanner />
     </>
