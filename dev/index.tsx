@@ -5,19 +5,26 @@ import { Platform } from 'react-native';
 
 import { registerApp } from '@/register-app';
 import { createCoreServices } from '@/services/core-services';
+import { createDesktopCoreServices } from '@/services/desktop-core-services';
 
 import { loadDemoSeason } from './demo/load-demo-season';
+import { DESKTOP_HOSTNAME } from './desktop-site';
 import { SimulatorPanel } from './panel/simulator-panel';
 import { createStandIns } from './services/create-stand-ins';
 import { DEV_SERVER_PORT } from './test-logins';
 
+/** A separate database keeps simulated loads out of the records that `npm start` makes on the same device. */
+const DATABASE_NAME = 'cartload-dev.db';
+
 const metroUrl = new URL(Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`);
 const standIns = createStandIns();
-standIns.network.transport = (url, init) => fetch(url, init);
+// The dev server is on another port, so the desktop site's cookie is sent only on request.
+standIns.network.transport = (url, init) => fetch(url, { ...init, credentials: 'include' });
 
 const services = {
-  // A separate database keeps simulated loads out of the records that `npm start` makes on the same device.
-  ...createCoreServices('phone', 'cartload-dev.db'),
+  ...(metroUrl.hostname === DESKTOP_HOSTNAME
+    ? createDesktopCoreServices(DATABASE_NAME)
+    : createCoreServices('phone', DATABASE_NAME)),
   ...standIns,
   apiUrl: `http://${metroUrl.hostname}:${DEV_SERVER_PORT}`,
   // Test logins survive a reload, and leave the real account's tokens in the keychain alone.

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { AppShell } from '@/components/shell/app-shell';
 import { createLauncher, type Launcher } from '@/runtime/launcher';
@@ -18,9 +19,12 @@ export function registerApp(services: Services, overlay?: ReactNode): Launcher {
   // Launched before any render: iOS can start the app in the background to restore a Bluetooth connection.
   void launcher.launch();
 
+  // By default the router uses the address at import time, before a sign-in redirect has restored the user's page.
+  const initialUrl = Platform.OS === 'web' ? new URL(location.href) : undefined;
+
   registerRootComponent(() => (
     <AppShell launcher={launcher}>
-      <ExpoRoot context={routes} />
+      <ExpoRoot context={routes} location={initialUrl} />
       {overlay}
     </AppShell>
   ));

@@ -1,7 +1,5 @@
-import { Stack } from 'expo-router';
-
 import { SignInGate } from '@/components/account/sign-in-gate';
-import { NavigationFrame } from '@/components/navigation/navigation-frame';
+import { RootStack } from '@/components/navigation/root-stack';
 import { useMembershipEndNotice } from '@/hooks/use-account';
 
 export { RenderFailure as ErrorBoundary } from '@/components/shell/render-failure';
@@ -13,9 +11,7 @@ export default function RootLayout() {
   useMembershipEndNotice();
   return (
     <SignInGate>
-      <NavigationFrame>
-        <Stack screenOptions={{ headerShown: false }} />
-      </NavigationFrame>
+      <RootStack />
     </SignInGate>
   );
 }

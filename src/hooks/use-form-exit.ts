@@ -5,6 +5,8 @@ import { useRef } from 'react';
 import { useConfirmation } from '@/context/confirmation-context';
 import { navigateBack } from '@/lib/navigation';
 
+import { useCloseWarning } from './use-close-warning';
+
 /**
  * Asks before the screen closes while hasUnsavedChanges is true.
  * Returns a function that closes the screen without asking, for use after a save or a delete.
@@ -14,6 +16,7 @@ export function useFormExit(hasUnsavedChanges: boolean): () => void {
   const requestConfirmation = useConfirmation();
   const isExitAllowed = useRef(false);
 
+  useCloseWarning('unsavedForm', hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const shouldExit =
       isExitAllowed.current ||

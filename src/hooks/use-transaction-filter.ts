@@ -1,17 +1,25 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { mapValues } from 'es-toolkit';
 
-import { createTransactionFilter, filterParamsSchema, type FilterParams } from '@/lib/transactions/filter-params';
+import {
+  createTransactionFilter,
+  filterParamsSchema,
+  formatDayInterval,
+  getDayInterval,
+  type FilterParams,
+} from '@/lib/transactions/filter-params';
 
 import { useSeason } from './use-season';
 
 /** The filter of the Transactions screen, which is stored in the URL. */
 export function useTransactionFilter() {
   const params = filterParamsSchema.parse(useLocalSearchParams());
-  const { range } = useSeason();
+  const { seasonYear, range } = useSeason();
+  const days = getDayInterval(params);
   return {
     params,
     filter: createTransactionFilter(params, range),
+    periodLabel: days ? formatDayInterval(days) : `${seasonYear} harvest`,
     isFiltered: Object.values(params).some((value) => value !== undefined),
     /** Undefined removes a parameter. */
     setParams: (changes: FilterParams) => router.setParams(changes),

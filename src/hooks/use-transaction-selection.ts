@@ -4,6 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { useRuntime } from '@/context/runtime-context';
 import { useToast } from '@/context/toast-context';
+import type { FarmScope } from '@/db/farm-scope';
 import { listTransactionIds, type TransactionFilter } from '@/db/repositories/transaction-list';
 
 export interface TransactionSelection {
@@ -13,6 +14,8 @@ export interface TransactionSelection {
   toggleIds(ids: string[]): void;
   /** toggleIds for every match of filter, including those on pages that are not loaded. */
   toggleMatches(filter: TransactionFilter): void;
+  /** toggleIds for the result of listIds. */
+  toggleQueriedIds(listIds: (scope: FarmScope) => Promise<string[]>): void;
   endSelection(): void;
 }
 
@@ -53,12 +56,18 @@ export function useTransactionSelection(listFilter: TransactionFilter): Transact
     });
   }
 
-  function toggleMatches(filter: TransactionFilter) {
+  function toggleQueriedIds(listIds: (scope: FarmScope) => Promise<string[]>) {
     farmData
-      .read((scope) => listTransactionIds(scope, filter))
+      .read(listIds)
       .then(toggleIds)
       .catch(() => showToast({ message: 'Those loads could not be selected. Try again.', isError: true }));
   }
 
-  return { selectedIds, toggleIds, toggleMatches, endSelection: () => setSelectedIds(null) };
+  return {
+    selectedIds,
+    toggleIds,
+    toggleQueriedIds,
+    toggleMatches: (filter) => toggleQueriedIds((scope) => listTransactionIds(scope, filter)),
+    endSelection: () => setSelectedIds(null),
+  };
 }

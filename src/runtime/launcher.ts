@@ -5,7 +5,10 @@ import type { Services } from '@/services/services';
 import { startAppRuntime, type AppRuntime } from './app-runtime';
 
 type LaunchState =
-  { status: 'starting' } | { status: 'failed'; error: unknown } | { status: 'ready'; runtime: AppRuntime };
+  | { status: 'starting' }
+  | { status: 'openInOtherTab' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; runtime: AppRuntime };
 
 export interface Launcher {
   services: Services;
@@ -20,6 +23,9 @@ export function createLauncher(services: Services): Launcher {
   async function launch(): Promise<void> {
     state.setState({ status: 'starting' }, true);
     try {
+      if (services.tabLock && !(await services.tabLock.tryAcquire())) {
+        return state.setState({ status: 'openInOtherTab' }, true);
+      }
       state.setState({ status: 'ready', runtime: await startAppRuntime(services) }, true);
     } catch (error) {
       state.setState({ status: 'failed', error }, true);

@@ -9,6 +9,7 @@ import type { SqlDriver } from '@/db/sql-driver';
 import { deviceFiles, type FileService } from './files';
 import { deviceHaptics, type HapticsService } from './haptics';
 import type { KeyValueStorage } from './key-value-storage';
+import type { TabLock } from './tab-lock';
 
 export interface CoreServices {
   clientType: ClientType;
@@ -19,6 +20,8 @@ export interface CoreServices {
   decimalSeparator: string;
   haptics: HapticsService;
   files: FileService;
+  /** Only the desktop site has one. */
+  tabLock?: TabLock;
 }
 
 export function createCoreServices(clientType: ClientType, databaseName: string): CoreServices {

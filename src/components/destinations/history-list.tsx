@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { EmptyView } from '@/components/ui/empty-view';
+import { ListActivity } from '@/components/ui/list-activity';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroupItem } from '@/components/ui/row-group-item';
 import { Section } from '@/components/ui/section';
@@ -34,40 +35,42 @@ export function HistoryList({ destinationId, header }: HistoryListProps) {
   }
 
   return (
-    <FlashList
-      data={entries}
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item, index }) => (
-        <RowGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
-          <HistoryRow entry={item} />
-        </RowGroupItem>
-      )}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
-      // The default keeps the first row in position, which would push a new transfer out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          <Section
-            title="History"
-            trailing={<Chip label="View transactions" trailingIcon="chevron-right" onPress={openTransactions} />}
-          />
-        </View>
-      }
-      ListEmptyComponent={
-        <QueryView query={historyQuery}>
-          {() => (
-            <EmptyView
-              icon="history"
-              title="Nothing here yet"
-              message="Loads and transfers will be listed here. For grain already stored, tap Transfer and choose Opening balance."
+    <ListActivity>
+      <FlashList
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
+            <HistoryRow entry={item} />
+          </RowGroupItem>
+        )}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        // The default keeps the first row in position, which would push a new transfer out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <Section
+              title="History"
+              trailing={<Chip label="View transactions" trailingIcon="chevron-right" onPress={openTransactions} />}
             />
-          )}
-        </QueryView>
-      }
-    />
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryView query={historyQuery}>
+            {() => (
+              <EmptyView
+                icon="history"
+                title="Nothing here yet"
+                message="Loads and transfers will be listed here. For grain already stored, tap Transfer and choose Opening balance."
+              />
+            )}
+          </QueryView>
+        }
+      />
+    </ListActivity>
   );
 }
 

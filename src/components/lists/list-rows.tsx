@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyView } from '@/components/ui/empty-view';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
+import { ListActivity } from '@/components/ui/list-activity';
 import { RowGroupItem } from '@/components/ui/row-group-item';
 import { SearchInput } from '@/components/ui/search-input';
 import { Section } from '@/components/ui/section';
@@ -40,38 +41,40 @@ export function ListRows({ listName, items, header }: ListRowsProps) {
       {(items.length >= MIN_SEARCHABLE_ITEM_COUNT || isSearching) && (
         <SearchInput label={`Search ${listName}`} value={searchText} onChangeText={setSearchText} />
       )}
-      <FlashList
-        data={rows}
-        keyExtractor={({ item }) => item.id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // Otherwise an item added at the top of the list would appear above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={header && !isSearching ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={
-          <EmptyView
-            icon="magnify"
-            tone="neutral"
-            title="No matches"
-            message="Check the spelling, or clear the search."
-          />
-        }
-        renderItem={({ item: { item, isFirst, isLast } }) => (
-          <>
-            {isFirst && item.archived && (
-              <View style={styles.archivedTitle}>
-                <Section title="Archived" />
-              </View>
-            )}
-            <RowGroupItem isFirst={isFirst} isLast={isLast}>
-              <Touchable onPress={() => router.push(`/lists/${listName}/${item.id}`)}>
-                <ListItemRow listName={listName} item={item} seasonYear={seasonYear} />
-              </Touchable>
-            </RowGroupItem>
-          </>
-        )}
-      />
+      <ListActivity>
+        <FlashList
+          data={rows}
+          keyExtractor={({ item }) => item.id}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          // Otherwise an item added at the top of the list would appear above the visible area.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={header && !isSearching ? <View style={styles.header}>{header}</View> : null}
+          ListEmptyComponent={
+            <EmptyView
+              icon="magnify"
+              tone="neutral"
+              title="No matches"
+              message="Check the spelling, or clear the search."
+            />
+          }
+          renderItem={({ item: { item, isFirst, isLast } }) => (
+            <>
+              {isFirst && item.archived && (
+                <View style={styles.archivedTitle}>
+                  <Section title="Archived" />
+                </View>
+              )}
+              <RowGroupItem isFirst={isFirst} isLast={isLast}>
+                <Touchable onPress={() => router.push(`/lists/${listName}/${item.id}`)}>
+                  <ListItemRow listName={listName} item={item} seasonYear={seasonYear} />
+                </Touchable>
+              </RowGroupItem>
+            </>
+          )}
+        />
+      </ListActivity>
     </>
   );
 }

@@ -7,14 +7,16 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { durationsMs } from '@/constants/motion';
 import { radii, spacing } from '@/constants/theme';
+import { useServices } from '@/context/runtime-context';
 import { createStyles } from '@/context/theme-context';
 
-import { TABS } from './tabs';
+import { getTabs, TABS } from './tabs';
 
 const TAB_WIDTH_PCT = 100 / TABS.length;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const tabs = getTabs(useServices().clientType);
   const activeIndex = state.index;
   const indicatorPosition = useAnimatedStyle(() => ({
     left: withTiming(`${activeIndex * TAB_WIDTH_PCT}%` as const, { duration: durationsMs.indicatorSlide }),
@@ -26,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <Animated.View aria-hidden style={[styles.indicatorSlot, indicatorPosition]}>
           <View style={styles.indicator} />
         </Animated.View>
-        {TABS.map(({ routeName, label, icon }, index) => {
+        {tabs.map(({ routeName, label, icon }, index) => {
           const color = index === activeIndex ? 'primary' : 'foregroundMuted';
           return (
             <Touchable

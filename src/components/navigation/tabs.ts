@@ -1,3 +1,5 @@
+import type { ClientType } from '@cartload/domain/plans';
+
 import type { IconName } from '@/components/ui/icon';
 
 export interface TabDefinition {
@@ -13,3 +15,10 @@ export const TABS: TabDefinition[] = [
   { routeName: 'totals', path: '/totals', label: 'Totals', icon: 'chart-bar' },
   { routeName: 'more', path: '/more', label: 'More', icon: 'view-grid' },
 ];
+
+const OVERVIEW_TAB: TabDefinition = { routeName: 'index', path: '/', label: 'Overview', icon: 'view-dashboard' };
+
+/** The desktop site has Overview in place of Cart. */
+export function getTabs(clientType: ClientType): TabDefinition[] {
+  return clientType === 'desktop' ? [OVERVIEW_TAB, ...TABS.slice(1)] : TABS;
+}

@@ -14,6 +14,7 @@ import { useStore } from 'zustand';
 import { ServicesContext } from '@/context/runtime-context';
 import type { Launcher } from '@/runtime/launcher';
 
+import { OtherTabPage } from './other-tab-page';
 import { RuntimeProviders } from './runtime-providers';
 import { StartupFailure } from './startup-failure';
 import { ThemeProvider } from './theme-provider';
@@ -46,7 +47,11 @@ export function AppShell({ launcher, children }: { launcher: Launcher; children:
               <RuntimeProviders runtime={launchState.runtime}>{children}</RuntimeProviders>
             ) : (
               <ThemeProvider preference="system">
-                <StartupFailure error={launchState.error} onRetry={launcher.launch} />
+                {launchState.status === 'failed' ? (
+                  <StartupFailure error={launchState.error} onRetry={launcher.launch} />
+                ) : (
+                  <OtherTabPage launcher={launcher} />
+                )}
               </ThemeProvider>
             )}
           </KeyboardProvider>

@@ -8,6 +8,8 @@ import { THEMES } from '@/constants/theme';
 import { ThemeContext } from '@/context/theme-context';
 import type { Preferences } from '@/lib/preferences';
 
+import { DocumentSetup } from './document-setup';
+
 export function ThemeProvider({ preference, children }: { preference: Preferences['theme']; children: ReactNode }) {
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
@@ -26,6 +28,7 @@ export function ThemeProvider({ preference, children }: { preference: Preference
     <ThemeContext value={theme}>
       <NavigationThemeProvider value={navigationTheme}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
+        <DocumentSetup />
         {children}
       </NavigationThemeProvider>
     </ThemeContext>

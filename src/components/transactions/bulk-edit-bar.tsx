@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { LIST_APPEARANCE } from '@/components/lists/list-appearance';
 import { ListItemPicker } from '@/components/lists/list-item-picker';
 import { getCardStyle } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -24,11 +25,13 @@ interface BulkEditBarProps {
   selectedIds: ReadonlySet<string>;
   /** Contains every selected load. */
   range: TimeRange;
+  /** A row of chips, for a toolbar, instead of a card. */
+  isInline?: boolean;
   onDone(): void;
 }
 
 /** Changes one property of the selected loads. */
-export function BulkEditBar({ selectedIds, range, onDone }: BulkEditBarProps) {
+export function BulkEditBar({ selectedIds, range, isInline, onDone }: BulkEditBarProps) {
   const styles = useStyles();
   const { farmData } = useRuntime();
   const editLoads = useBulkEdit();
@@ -42,19 +45,25 @@ export function BulkEditBar({ selectedIds, range, onDone }: BulkEditBarProps) {
 
   return (
     <>
-      <View role="toolbar" aria-label="Change the selected loads" style={styles.bar}>
-        {ACTIONS.map(({ name, label, icon, tone }) => (
-          <Touchable
-            key={name}
-            aria-label={`Change ${label.toLowerCase()}`}
-            disabled={selectedIds.size === 0}
-            onPress={() => setOpenPicker(name)}
-            style={styles.action}
-          >
-            <IconTile icon={icon} tone={tone} size={36} />
-            <Text variant="tab">{label}</Text>
-          </Touchable>
-        ))}
+      <View role="toolbar" aria-label="Change the selected loads" style={isInline ? styles.inlineBar : styles.bar}>
+        {ACTIONS.map(({ name, label, icon, tone }) => {
+          const accessibilityLabel = `Change ${label.toLowerCase()}`;
+          const onPress = () => setOpenPicker(name);
+          return isInline ? (
+            <Chip key={name} label={label} icon={icon} accessibilityLabel={accessibilityLabel} onPress={onPress} />
+          ) : (
+            <Touchable
+              key={name}
+              aria-label={accessibilityLabel}
+              disabled={selectedIds.size === 0}
+              onPress={onPress}
+              style={styles.action}
+            >
+              <IconTile icon={icon} tone={tone} size={36} />
+              <Text variant="tab">{label}</Text>
+            </Touchable>
+          );
+        })}
       </View>
       {openPicker === 'moisture' && (
         <MoistureSheet
@@ -85,6 +94,7 @@ const useStyles = createStyles((theme) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
+  inlineBar: { flexDirection: 'row', gap: spacing.sm },
   action: {
     flexGrow: 1,
     minWidth: layout.minTouchTarget,

@@ -1,5 +1,4 @@
 import { RowGroup } from '@/components/ui/row-group';
-import { buildTransactionsCsv, buildTransfersCsv } from '@/lib/transactions/csv-export';
 
 import { CsvExportRow } from './csv-export-row';
 
@@ -7,8 +6,8 @@ import { CsvExportRow } from './csv-export-row';
 export function CsvExportRows() {
   return (
     <RowGroup>
-      <CsvExportRow entityName="transactions" icon="file-delimited-outline" buildCsv={buildTransactionsCsv} />
-      <CsvExportRow entityName="transfers" icon="swap-horizontal" buildCsv={buildTransfersCsv} />
+      <CsvExportRow entityName="transactions" icon="file-delimited-outline" />
+      <CsvExportRow entityName="transfers" icon="swap-horizontal" />
     </RowGroup>
   );
 }

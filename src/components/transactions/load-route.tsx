@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 
-import { EmptyView } from '@/components/ui/empty-view';
+import { NotFoundView } from '@/components/ui/not-found-view';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import type { Load } from '@/db/repositories/loads';
 import { useLoad } from '@/hooks/use-transactions';
-import { navigateBack } from '@/lib/navigation';
 
 /** Renders children for the load in the route's `id` parameter, or its loading, error or missing state. */
 export function LoadRoute({ children }: { children(load: Load): ReactNode }) {
@@ -18,12 +17,11 @@ export function LoadRoute({ children }: { children(load: Load): ReactNode }) {
     <Screen title="Load">
       <QueryView query={query}>
         {() => (
-          <EmptyView
+          <NotFoundView
             icon="file-question-outline"
-            tone="neutral"
+
             title="This load isn’t here"
             message="It may belong to another farm, or it has not reached this device yet."
-            action={{ label: 'Go back', onPress: navigateBack }}
           />
         )}
       </QueryView>

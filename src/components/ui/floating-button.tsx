@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { layout, radii, shadows, spacing } from '@/constants/theme';
+import { useIsWideDesktop } from '@/hooks/use-is-desktop';
 
 import { Button } from './button';
 
@@ -13,12 +14,16 @@ interface FloatingButtonProps {
 }
 
 export function FloatingButton({ accessibilityLabel, onPress }: FloatingButtonProps) {
+  if (useIsWideDesktop()) {
+    return <Button label={accessibilityLabel} icon="plus" isCompact onPress={onPress} style={styles.headerButton} />;
+  }
   return (
     <Button label="Add" icon="plus" accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.button} />
   );
 }
 
 const styles = StyleSheet.create({
+  headerButton: { minHeight: 36, marginLeft: spacing.xs, borderRadius: radii.pill },
   button: {
     position: 'absolute',
     right: spacing.lg,

@@ -13,7 +13,7 @@ interface ItemRowProps {
   caption?: string;
   icon?: IconName;
   tone?: Tone;
-  /** A figure at the right of the title. */
+  /** A figure at the right of the title, or below a title that leaves no room for it. */
   value?: string;
   /** Replaces the chevron that a pressable row without a value shows. */
   trailing?: ReactNode;
@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   body: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  title: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

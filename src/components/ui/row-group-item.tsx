@@ -28,7 +28,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  first: { overflow: 'hidden', borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: {
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
 }));

@@ -6,7 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, spacing } from '@/constants/theme';
 import { IsTabScreenContext } from '@/context/tab-context';
 import { createStyles } from '@/context/theme-context';
+import { useIsWideDesktop } from '@/hooks/use-is-desktop';
 import { useIsWide } from '@/hooks/use-is-wide';
+import { usePageTitle } from '@/hooks/use-page-title';
 
 import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
 import { ScreenHeader } from './screen-header';
@@ -22,24 +24,30 @@ interface ScreenProps {
   isNarrow?: boolean;
   /** Stays at the bottom of the screen, above the keyboard. */
   footer?: ReactNode;
+  /** The desktop site shows it after actions. */
   floatingButton?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every screen: header, safe areas, scrolling and keyboard handling. */
 export function Screen({
+  title,
+  subtitle,
+  actions,
   isScrollable = true,
   isNarrow,
   footer,
   floatingButton,
   children,
-  ...headerProps
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isWideDesktop = useIsWideDesktop();
   const isTabScreen = use(IsTabScreenContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const isButtonFloating = Boolean(floatingButton) && !isWideDesktop;
+  usePageTitle(title);
 
   // The tab bar covers the bottom inset, and the side navigation covers the left inset.
   const safeAreaStyle = {
@@ -53,7 +61,17 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       <View style={columnStyle}>
-        <ScreenHeader {...headerProps} hasBackButton={!isTabScreen} />
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          actions={
+            <>
+              {actions}
+              {isWideDesktop && floatingButton}
+            </>
+          }
+          hasBackButton={!isTabScreen}
+        />
       </View>
       <View style={styles.body}>
         {isScrollable ? (
@@ -62,14 +80,14 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >
-            <View style={[columnStyle, styles.scrolledColumn, Boolean(floatingButton) && styles.floatingClearance]}>
+            <View style={[columnStyle, styles.scrolledColumn, isButtonFloating && styles.floatingClearance]}>
               {children}
             </View>
           </KeyboardAwareScrollView>
         ) : (
           <View style={[columnStyle, styles.fixedColumn]}>{children}</View>
         )}
-        {floatingButton && (
+        {isButtonFloating && (
           <View style={styles.floatingLayer}>
             <View style={[columnStyle, styles.floatingColumn]}>{floatingButton}</View>
           </View>

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { HOVERED_STYLE, PRESSED_STYLE } from '@/constants/motion';
 import { useServices } from '@/context/runtime-context';
+import { createStyles } from '@/context/theme-context';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -11,6 +12,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: press, hover and disabled feedback, and a haptic tick. */
 export function Touchable({ style, onPress, role = 'button', disabled, ...pressableProps }: TouchableProps) {
+  const styles = useStyles();
   const { haptics } = useServices();
   const [isHovered, setIsHovered] = useState(false);
 
@@ -27,6 +29,7 @@ export function Touchable({ style, onPress, role = 'button', disabled, ...pressa
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={({ pressed }) => [
+        isHovered && styles.hoveredBackground,
         style,
         isHovered && HOVERED_STYLE,
         pressed && PRESSED_STYLE,
@@ -37,4 +40,8 @@ export function Touchable({ style, onPress, role = 'button', disabled, ...pressa
   );
 }
 
-const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });
+const useStyles = createStyles(({ colors }) => ({
+  // Translucent, so that it suits any surface. A control's own background replaces it.
+  hoveredBackground: { backgroundColor: `${colors.foregroundMuted}1A` },
+  disabled: { opacity: 0.45 },
+}));

@@ -15,7 +15,7 @@ export interface TransactionFilter extends Partial<Selection> {
   range: TimeRange;
 }
 
-const LISTED_KEYS = [
+export const LISTED_KEYS = [
   'id',
   'recordedAt',
   'updatedAt',

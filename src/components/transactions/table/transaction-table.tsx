@@ -1,0 +1,156 @@
+import { range } from 'es-toolkit';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useId, useRef, type KeyboardEvent } from 'react';
+
+import { QueryView } from '@/components/ui/query-view';
+import { listIdsOfRows } from '@/db/repositories/transaction-table';
+import { useCapabilities } from '@/hooks/use-capabilities';
+import type { TransactionSelection } from '@/hooks/use-transaction-selection';
+import { useTableRows } from '@/hooks/use-transaction-table';
+import { formatDayAndTime } from '@/lib/format-date';
+
+import { ColumnHeader } from './column-header';
+import { COLUMNS, ROW_HEIGHT } from './columns';
+import { RowCells } from './row-cells';
+import { TableCheckbox } from './table-checkbox';
+import styles from './table.module.css';
+import { useVirtualRows } from './use-virtual-rows';
+
+const ROW_STEPS_BY_KEY: Record<string, number> = {
+  ArrowUp: -1,
+  ArrowDown: 1,
+  PageUp: -10,
+  PageDown: 10,
+  Home: -Infinity,
+  End: Infinity,
+};
+
+interface TransactionTableProps {
+  rowIds: number[];
+  /** Identifies the filter and the sort. */
+  orderKey: string;
+  selection: TransactionSelection;
+}
+
+export function TransactionTable({ rowIds, orderKey, selection }: TransactionTableProps) {
+  const { canEdit } = useCapabilities();
+  const activeRowDomId = useId();
+  const tableRef = useRef<HTMLTableElement>(null);
+  const hasOpenedLoad = useRef(false);
+  const { scrollerRef, handleScroll, startIndex, endIndex, activeIndex, activateRow } = useVirtualRows(
+    rowIds.length,
+    orderKey,
+  );
+  const rowsQuery = useTableRows(rowIds, startIndex, endIndex);
+  const findRow = (index: number) => rowsQuery.data?.[rowIds[index]!];
+  const selectedCount = selection.selectedIds?.size ?? 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (hasOpenedLoad.current) tableRef.current?.focus({ preventScroll: true });
+      hasOpenedLoad.current = false;
+    }, []),
+  );
+
+  function openLoad(index: number) {
+    const row = findRow(index);
+    activateRow(index);
+    if (!row) return;
+    hasOpenedLoad.current = true;
+    router.navigate(`/transactions/${row.id}`);
+  }
+
+  function toggleRows(firstIndex: number, lastIndex: number) {
+    const toggledRowIds = rowIds.slice(Math.min(firstIndex, lastIndex), Math.max(firstIndex, lastIndex) + 1);
+    selection.toggleQueriedIds((scope) => listIdsOfRows(scope, toggledRowIds));
+  }
+
+  function toggleRow(index: number, isShiftHeld: boolean) {
+    const row = findRow(index);
+    if (isShiftHeld && selectedCount > 0) toggleRows(activeIndex, index);
+    else if (row) selection.toggleIds([row.id]);
+    activateRow(index);
+    tableRef.current?.focus({ preventScroll: true });
+  }
+
+  function handleKeyDown(event: KeyboardEvent) {
+    if (event.key === 'Escape') selection.endSelection();
+    if (event.target !== event.currentTarget) return;
+    const step = ROW_STEPS_BY_KEY[event.key];
+    if (step) activateRow(activeIndex + step);
+    else if (event.key === 'Enter') openLoad(activeIndex);
+    else if (event.key === ' ' && canEdit) toggleRow(activeIndex, false);
+    else return;
+    event.preventDefault();
+  }
+
+  function renderRow(index: number) {
+    const row = findRow(index);
+    const isSelected = Boolean(row && selection.selectedIds?.has(row.id));
+    return (
+      <tr
+        key={rowIds[index]}
+        id={index === activeIndex ? activeRowDomId : undefined}
+        aria-rowindex={index + 2}
+        aria-selected={canEdit ? isSelected : undefined}
+        data-active={index === activeIndex}
+        className={styles.row}
+        style={{ height: ROW_HEIGHT }}
+        onClick={() => openLoad(index)}
+      >
+        {canEdit && (
+          <td data-kind="checkbox">
+            {row && (
+              <TableCheckbox
+                label={`Select load of ${formatDayAndTime(row.recordedAt)}`}
+                state={isSelected}
+                tabIndex={-1}
+                onToggle={(isShiftHeld) => toggleRow(index, isShiftHeld)}
+              />
+            )}
+          </td>
+        )}
+        <RowCells row={row} />
+      </tr>
+    );
+  }
+
+  if (rowsQuery.isLoadingError) return <QueryView query={rowsQuery}>{() => null}</QueryView>;
+  return (
+    <div ref={scrollerRef} className={styles.scroller} onScroll={handleScroll}>
+      <table
+        ref={tableRef}
+        role="grid"
+        aria-label="Transactions"
+        aria-rowcount={rowIds.length + 1}
+        aria-multiselectable={canEdit}
+        aria-activedescendant={activeIndex >= startIndex && activeIndex < endIndex ? activeRowDomId : undefined}
+        tabIndex={0}
+        className={styles.table}
+        onKeyDown={handleKeyDown}
+      >
+        <thead>
+          <tr aria-rowindex={1} style={{ height: ROW_HEIGHT }}>
+            {canEdit && (
+              <th scope="col" aria-label="Selected" data-kind="checkbox">
+                <TableCheckbox
+                  label="Select all"
+                  state={selectedCount >= rowIds.length || (selectedCount > 0 && 'mixed')}
+                  onToggle={() => toggleRows(0, rowIds.length - 1)}
+                />
+              </th>
+            )}
+            {COLUMNS.map((column) => (
+              <ColumnHeader key={column.label} column={column} />
+            ))}
+          </tr>
+        </thead>
+        <tbody>
+          <tr aria-hidden style={{ height: startIndex * ROW_HEIGHT }} />
+          {range(startIndex, endIndex).map(renderRow)}
+          <tr aria-hidden style={{ height: (rowIds.length - endIndex) * ROW_HEIGHT }} />
+        </tbody>
+      </table>
+    </div>
+  );
+}

@@ -1,0 +1,1 @@
+export { TransactionListScreen as TransactionsScreen } from './transaction-list-screen';

@@ -1,0 +1,101 @@
+// The desktop table sorts once into a list of row ids, and then reads only the page in view. OFFSET would repeat the
+// sort for every page, and a cursor could not follow a dragged scroll bar.
+import { LIST_ID_KEYS, LIST_NAMES, type ListName } from '@cartload/domain/entities/lists';
+import type { Transaction } from '@cartload/domain/entities/transaction';
+import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+
+import type { FarmScope } from '../farm-scope';
+import { crops, transactions } from '../schema';
+import { loadCatalog } from './catalog';
+import { LISTED_KEYS, matchTransactionFilter, type TransactionFilter } from './transaction-list';
+
+export const SORT_COLUMNS = ['time', 'load', ...LIST_NAMES, 'moisture', 'weight'] as const;
+export type SortColumn = (typeof SORT_COLUMNS)[number];
+
+export interface TableSort {
+  /** `bushels` is the weight column in that unit, where the order also depends on each crop's test weight. */
+  column: SortColumn | 'bushels';
+  direction: 'asc' | 'desc';
+}
+
+const ROW_KEYS = [...LISTED_KEYS, 'loadNumber', 'moisturePct', 'cartId', 'notes'] as const;
+export type TableRow = Pick<Transaction, (typeof ROW_KEYS)[number]> & { rowId: number };
+
+const rowId = sql<number>`${transactions}.rowid`;
+
+interface SortKey {
+  value: SQLWrapper;
+  join?: SQL;
+}
+
+/** Ranks the items as the catalog does, because SQLite would put "Bin 10" before "Bin 2". */
+async function createNameSortKey(scope: FarmScope, listName: ListName): Promise<SortKey> {
+  const sortedIds = (await loadCatalog(scope))[listName].map((item) => item.id);
+  // MATERIALIZED and the cast let SQLite index the ranks.
+  const ranks = sql`WITH ranks AS MATERIALIZED (
+    SELECT CAST(value AS TEXT) AS item_id, key AS item_rank FROM json_each(${JSON.stringify(sortedIds)})
+  ) SELECT * FROM ranks`;
+  return {
+    value: sql`item_rank`,
+    join: sql`LEFT JOIN (${ranks}) ON item_id = ${transactions[LIST_ID_KEYS[listName]]}`,
+  };
+}
+
+async function createSortKey(scope: FarmScope, column: TableSort['column']): Promise<SortKey> {
+  switch (column) {
+    case 'time':
+      return { value: transactions.recordedAt };
+    case 'load':
+      return { value: transactions.loadNumber };
+    case 'moisture':
+      return { value: transactions.moisturePct };
+    case 'weight':
+      return { value: transactions.weightLb };
+    case 'bushels':
+      return {
+        value: sql`${transactions.weightLb} / ${crops.testWeightLbPerBu}`,
+        join: sql`LEFT JOIN ${crops} ON ${and(eq(crops.farmId, scope.farmId), eq(crops.id, transactions.cropId))}`,
+      };
+    default:
+      return createNameSortKey(scope, column);
+  }
+}
+
+/** Returns the row id of every match in the order of sort. Empty values come last, and equal values latest first. */
+export async function listSortedRowIds(
+  scope: FarmScope,
+  filter: TransactionFilter,
+  sort: TableSort,
+): Promise<number[]> {
+  const { value, join } = await createSortKey(scope, sort.column);
+  const direction = sort.direction === 'asc' ? sql`ASC` : sql`DESC`;
+  const remainingOrder = sort.column === 'time' ? undefined : sql`NULLS LAST, ${transactions.recordedAt} DESC`;
+  // One JSON value crosses from the SQLite worker several times faster than a row per id.
+  const [row] = await scope.db.values<[string]>(sql`
+    SELECT json_group_array(row_id) FROM (
+      SELECT ${rowId} AS row_id FROM ${transactions} ${join}
+      WHERE ${matchTransactionFilter(scope, filter)}
+      ORDER BY ${value} ${direction} ${remainingOrder}
+    )`);
+  return JSON.parse(row![0]) as number[];
+}
+
+function matchRowIds(scope: FarmScope, rowIds: number[]): SQL {
+  // The unary plus stops SQLite from scanning an index on farm_id instead of seeking each row id.
+  return sql`${rowId} IN (SELECT value FROM json_each(${JSON.stringify(rowIds)}))
+    AND +${transactions.farmId} = ${scope.farmId}`;
+}
+
+/** Returns the rows in no particular order. */
+export function listTableRows(scope: FarmScope, rowIds: number[]): Promise<TableRow[]> {
+  return scope.db
+    .select({ rowId, ...pick(getTableColumns(transactions), ROW_KEYS) })
+    .from(transactions)
+    .where(matchRowIds(scope, rowIds));
+}
+
+export async function listIdsOfRows(scope: FarmScope, rowIds: number[]): Promise<string[]> {
+  const rows = await scope.db.select({ id: transactions.id }).from(transactions).where(matchRowIds(scope, rowIds));
+  return rows.map((row) => row.id);
+}
