@@ -9,6 +9,8 @@ import type { Unload } from '@/recording/unload-record';
 import { useFarmMutation } from './use-farm-data';
 import { useCabWeightFormatter } from './use-recorder';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Announces each saved unload, with Undo, and each unload that could not be saved, above whichever screen is open. */
 export function useRecordingNotices(): void {
   const { recorder, services } = useRuntime();
@@ -19,8 +21,9 @@ export function useRecordingNotices(): void {
 
   const announceUnload = useEffectEvent(({ id, weightLb, isEstimated, context }: Unload) => {
     const undoUnload = () => deleteLoad.mutate(id, { onSuccess: () => showToast({ message: 'Unload removed' }) });
+    const weight = `${isEstimated ? '≈ ' : ''}${formatCabWeight(weightLb, context.selection.cropId)}`;
     showToast({
-      message: `Unload recorded: ${isEstimated ? '≈ ' : ''}${formatCabWeight(weightLb, context.selection.cropId)}`,
+      message: `Unload recorded: ${weight.replaceAll(' ', NO_BREAK_SPACE)}`,
       action: { label: 'Undo', onPress: undoUnload },
     });
   });

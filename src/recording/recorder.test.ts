@@ -41,6 +41,12 @@ describe('auto mode', () => {
     expect(await cart.listUnloads()).toEqual([]);
   });
 
+  test('shows no active unload below thresholdLb', async () => {
+    const cart = await startTestCart({ settings: { thresholdLb: 8000 } });
+    await advanceTime(cart.scale.unload(7000));
+    expect(cart.getLiveState().activeUnload).toBeNull();
+  });
+
   test('takes the selection from when the weight stopped falling', async () => {
     const cart = await startTestCart({ seed: seedTwoTrucks });
     cart.scale.unload(10_000);

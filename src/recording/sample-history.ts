@@ -4,7 +4,7 @@ import type { LoadContext } from './recording-state';
 import { createTimeWindow } from './time-window';
 
 /** Longer than the slowest unload of a full cart. */
-export const HISTORY_DURATION_MS = 10 * 60_000;
+export const HISTORY_DURATION_MS = 30 * 60_000;
 
 interface HistoryEntry {
   timeMs: number;

@@ -15,7 +15,7 @@ export interface ScaleStatus {
   sample: WeightSample | null;
   fault: IndicatorFault | null;
   isStable: boolean;
-  /** The detector's active unload, whatever the mode. */
+  /** The detector's active unload, whatever the mode, from when it first reaches thresholdLb. */
   detectedUnload: ActiveUnload | null;
   /** The detector's baseline before calibration and tare. */
   baselineRawLb: number | null;
@@ -30,27 +30,34 @@ export function createScaleReader() {
   let settings = DEFAULT_DETECTION_SETTINGS;
   const detector = createScaleEventDetector(settings);
   let lastEvent: ScaleEvent | null = null;
+  let status = detector.getStatus();
+  let hasReachedThreshold = false;
 
   return {
     /** Returns the unload that event completes. An active unload keeps the settings that it started with. */
     handleEvent(event: ScaleEvent, currentSettings: DetectionSettings): DetectedUnload | null {
-      if (currentSettings !== settings && !detector.getStatus().activeUnload) {
+      if (currentSettings !== settings && !status.activeUnload) {
         settings = currentSettings;
         detector.setSettings(settings);
       }
       if (event.type !== 'moisture') lastEvent = event;
-      return detector.handleEvent(event);
+      const completedUnload = detector.handleEvent(event);
+      status = detector.getStatus();
+      const { activeUnload } = status;
+      hasReachedThreshold =
+        activeUnload !== null && (hasReachedThreshold || activeUnload.unloadedLb >= settings.thresholdLb);
+      return completedUnload;
     },
 
     getStatus(timeMs: number): ScaleStatus {
-      const { isStable, activeUnload, baselineWeightLb } = detector.getStatus();
+      const { isStable, activeUnload, baselineWeightLb } = status;
       const freshEvent = lastEvent && timeMs - lastEvent.timeMs < STALE_AFTER_MS ? lastEvent : null;
       const sample = freshEvent?.type === 'weight' ? freshEvent : null;
       return {
         sample,
         fault: freshEvent?.type === 'fault' ? freshEvent.fault : null,
         isStable: isStable && sample !== null,
-        detectedUnload: activeUnload,
+        detectedUnload: hasReachedThreshold ? activeUnload : null,
         baselineRawLb:
           baselineWeightLb === null ? null : (baselineWeightLb + settings.tareOffsetLb) / settings.calibrationFactor,
         settings,
@@ -59,8 +66,9 @@ export function createScaleReader() {
 
     /** Ensures that no drop up to now is detected later. A stable weight has no undecided drop. */
     discardPendingDrop(): void {
-      const { isStable, activeUnload } = detector.getStatus();
-      if (!isStable || activeUnload) detector.reset();
+      if (status.isStable && !status.activeUnload) return;
+      detector.reset();
+      status = detector.getStatus();
     },
   };
 }

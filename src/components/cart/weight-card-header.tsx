@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useRecordingSetup } from '@/hooks/use-recorder';
@@ -8,9 +8,14 @@ import { HeroChip } from './hero-chip';
 import { ModeChip } from './mode-chip';
 import { StabilityBadge } from './stability-badge';
 
+/** The narrowest screen that fits "Unloading", "Connected" and "Manual" in one row. */
+const MIN_FULL_LABEL_WIDTH = 390;
+
 export function WeightCardHeader() {
+  const { width, fontScale } = useWindowDimensions();
   const { binding } = useRecordingSetup();
   const connectionLabel = binding.role === 'record' ? 'Connected' : 'Watching only';
+  const isAbbreviated = binding.role === 'record' && width / fontScale < MIN_FULL_LABEL_WIDTH;
   return (
     <View style={styles.row}>
       <View style={styles.stability}>
@@ -19,7 +24,7 @@ export function WeightCardHeader() {
       <View style={styles.connection}>
         <HeroChip
           icon="bluetooth"
-          label={connectionLabel}
+          label={isAbbreviated ? 'On' : connectionLabel}
           accessibilityLabel={`Scale: ${connectionLabel}`}
           onPress={() => router.push('/scale')}
         />

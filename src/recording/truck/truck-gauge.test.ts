@@ -42,6 +42,14 @@ describe('the load', () => {
     expect(getFill().loadedLb).toBe(10_000);
   });
 
+  test('of the next truck excludes an unload whose flow has stopped', async () => {
+    const { cart, getFill } = await startCartWithTruck({ preferences: { currentTruckId: null } });
+    await advanceTime(cart.scale.unload(20_000));
+    cart.setPreferences({ currentTruckId: 'red' });
+    await advanceTime(1000);
+    expect(getFill().loadedLb).toBe(0);
+  });
+
   test('is emptied even of a load from a clock that is ahead', async () => {
     const { cart, getFill, emptyTruck } = await startCartWithTruck();
     const recordedAt = new Date(Date.now() + MINUTE_MS).toISOString();

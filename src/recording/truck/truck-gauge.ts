@@ -6,12 +6,15 @@ import { findById } from '@/db/repositories/catalog';
 import { getTruckLoad, type TruckLoad } from '@/db/repositories/truck-loads';
 import type { AlarmKind } from '@/services/alarm';
 
+import type { LiveUnload } from '../live-state';
 import type { Recorder } from '../recorder';
 import { createTruckAlarm } from './truck-alarm';
 import type { TruckFill } from './truck-fill';
 
 /** Long enough for a truck to reach a nearby bin, dump and return. */
 const IDLE_QUESTION_DELAY_MS = 10 * 60_000;
+/** More than a cart's weight bounces as it drives off. */
+const MIN_CONTINUED_FLOW_LB = 2000;
 
 export interface TruckGauge {
   /** Null unless the selected truck has a capacity. */
@@ -34,6 +37,8 @@ export function startTruckGauge(
   /** The lastLoadedAtMs that the last question was about, so one pause asks once. */
   let questionedLoadAtMs: number | null = null;
   let isReselected = false;
+  /** The progress of the auto unload during which the truck was changed or emptied. */
+  let unloadedAtChangeLb: number | null = null;
 
   function findSelectedTruck() {
     return findById(farmData.catalog.getState().trucks, recorder.setup.getState().selection.truckId);
@@ -46,6 +51,15 @@ export function startTruckGauge(
       ...unsavedUnloads.map((unload) => ({ ...unload, timeMs: unload.endedAtMs })),
       ...recorder.state.getState().recoveryPrompts,
     ].filter(({ context, timeMs }) => context.selection.truckId === truckId && timeMs > Date.parse(emptiedAt));
+  }
+
+  /** An unload stays active for a while after its flow stops. It belongs to the next truck only if it continues. */
+  function getTruckUnload(): LiveUnload | null {
+    const { activeUnload } = recorder.live.getState();
+    if (!activeUnload || activeUnload.unloadedLb >= (unloadedAtChangeLb ?? 0) + MIN_CONTINUED_FLOW_LB) {
+      unloadedAtChangeLb = null;
+    }
+    return unloadedAtChangeLb === null ? activeUnload : null;
   }
 
   function updateQuestion(lastLoadedAtMs: number | null, isReceivingGrain: boolean): void {
@@ -63,7 +77,7 @@ export function startTruckGauge(
   function updateFill(): void {
     if (!truck?.capacityLb || storedLoad?.truckId !== truck.id) return fill.setState(null, true);
     const { name: truckName, capacityLb } = truck;
-    const { activeUnload } = recorder.live.getState();
+    const activeUnload = getTruckUnload();
     const pendingLoads = listPendingLoads(storedLoad);
     const activeLb = activeUnload?.unloadedLb ?? 0;
     const loadedLb = storedLoad.weightLb + sumBy(pendingLoads, (load) => load.weightLb) + activeLb;
@@ -82,6 +96,8 @@ export function startTruckGauge(
   async function readStoredLoad(truckId: string): Promise<void> {
     const load = await farmData.read((scope) => getTruckLoad(scope, truckId));
     if (load.truckId !== storedLoad?.truckId || load.emptiedAt !== storedLoad.emptiedAt) {
+      const { activeUnload } = recorder.live.getState();
+      unloadedAtChangeLb = activeUnload?.mode === 'auto' ? activeUnload.unloadedLb : null;
       askedAtMs = null;
       alarm.reset();
     }
