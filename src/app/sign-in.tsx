@@ -1,16 +1,17 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useAccount } from '@/hooks/use-account';
 import { navigateBack } from '@/lib/navigation';
 
-/** SignInGate draws the page for this route, outside the side navigation. */
+/** SignInGate draws the page for this route, outside the side navigation. The route closes after the sign-in. */
 export default function SignInScreen() {
-  const isSignedIn = useAccount() !== null;
+  const access = useAccount()?.device.access;
   useFocusEffect(
     useCallback(() => {
-      if (isSignedIn) navigateBack();
-    }, [isSignedIn]),
+      if (access === 'otherBackupDevice') router.dismissTo('/backup');
+      else if (access) navigateBack();
+    }, [access]),
   );
   return null;
 }

@@ -6,7 +6,9 @@ import { createGoogleSignIn } from './google-sign-in';
 import { createNetworkMonitor } from './network';
 import { secureStorage } from './secure-storage';
 
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock('expo-application', () => ({ applicationId: 'com.cartload.app' }));
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, setItemAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
@@ -28,8 +30,16 @@ describe('Google sign-in', () => {
 
   beforeEach(() => {
     const json = JSON.stringify({ access_token: 'access-1', id_token: 'id-1' });
-    const headers = new Map([['Content-Type', 'application/json'], ['content-type', 'application/json']]);
-    globalThis.fetch = jest.fn(async () => ({ ok: true, headers, text: async () => json, json: async () => JSON.parse(json) }));
+    const headers = new Map([
+      ['Content-Type', 'application/json'],
+      ['content-type', 'application/json'],
+    ]);
+    globalThis.fetch = jest.fn(async () => ({
+      ok: true,
+      headers,
+      text: async () => json,
+      json: async () => JSON.parse(json),
+    }));
   });
 
   test('exchanges the code and its PKCE verifier for the ID token', async () => {
@@ -62,7 +72,9 @@ describe('Google sign-in', () => {
 
 test('tokens stay readable while the device is locked', async () => {
   await secureStorage.setItem('key', 'value');
-  expect(setItemAsync).toHaveBeenCalledWith('key', 'value', { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+  expect(setItemAsync).toHaveBeenCalledWith('key', 'value', {
+    keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
 });
 
 test('the network monitor ignores a change of signal strength', () => {

@@ -3,7 +3,15 @@ import { updateRecord } from '@/db/repositories/records';
 import { countOtherFarmUnsyncedLoads } from '@/db/repositories/sync-outbox';
 
 import { insertTransaction } from '../../tests/support/records';
-import { createConnectedServices, createTestEmail, dropResponse, interceptRequests, startDevice, startSignedInDevice, syncDevices } from '../../tests/support/sync';
+import {
+  createConnectedServices,
+  createTestEmail,
+  dropResponse,
+  interceptRequests,
+  startDevice,
+  startSignedInDevice,
+  syncDevices,
+} from '../../tests/support/sync';
 import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
 
@@ -237,10 +245,16 @@ describe('a team', () => {
     expect(await listLoadIds(owner)).toEqual(['own', 'team']);
   });
 
-  test.each([true, false])('gets the member’s cart under its own name when shouldMoveRecords is %s', async (shouldMoveRecords) => {
-    await joinTeam(shouldMoveRecords);
-    expect(owner.getCatalog().carts).toMatchObject([{ name: 'Cart 1' }, { name: 'Cart 2', recordingDeviceId: tablet.deviceId, ...CART_SETUP }]);
-  });
+  test.each([true, false])(
+    'gets the member’s cart under its own name when shouldMoveRecords is %s',
+    async (shouldMoveRecords) => {
+      await joinTeam(shouldMoveRecords);
+      expect(owner.getCatalog().carts).toMatchObject([
+        { name: 'Cart 1' },
+        { name: 'Cart 2', recordingDeviceId: tablet.deviceId, ...CART_SETUP },
+      ]);
+    },
+  );
 
   test('keeps its farm name and test weights when records are moved', async () => {
     await renameFarm(tablet, 'Hired hand');
@@ -259,7 +273,9 @@ describe('a team', () => {
   });
 
   test('is not joined with a wrong code', async () => {
-    await expect(tablet.accountActions.joinTeam('AAAA-AAAA', { shouldMoveRecords: true })).rejects.toMatchObject({ code: 'invalidInvite' });
+    await expect(tablet.accountActions.joinTeam('AAAA-AAAA', { shouldMoveRecords: true })).rejects.toMatchObject({
+      code: 'invalidInvite',
+    });
     expect(await listLoadIds(tablet)).toEqual(['own']);
   });
 

@@ -22,9 +22,7 @@ export async function switchPhoneFarm(
 ): Promise<void> {
   const isLocalFarm = scope.farmId === LOCAL_FARM_ID;
   const isTeamJoin = previousAccount?.uid === account.uid && account.role === 'member';
-  const shouldCopy =
-    isLocalFarm ||
-    (isTeamJoin && (await isRecordMoveRequested.get(scope)));
+  const shouldCopy = isLocalFarm || (isTeamJoin && (await isRecordMoveRequested.get(scope)));
   const recordCopy = { sourceFarmId: scope.farmId, includesSettings: account.role === 'owner' };
 
   await switchActiveFarm(scope, deviceId, account.farmId, shouldCopy ? recordCopy : null);

@@ -1,5 +1,11 @@
 import { insertTransaction } from '../../tests/support/records';
-import { dropRequest, interceptRequests, recordRequestPaths, startDevice, startSignedInDevice } from '../../tests/support/sync';
+import {
+  dropRequest,
+  interceptRequests,
+  recordRequestPaths,
+  startDevice,
+  startSignedInDevice,
+} from '../../tests/support/sync';
 import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { isPlanRequiredError } from './api-error';
 
@@ -72,7 +78,9 @@ test('a database restored without its tokens returns to Sign-in', async () => {
 
 test('a refresh that completes after a sign-out stores no tokens', async () => {
   expireSessionToken();
-  interceptRequests(device.services, '/auth/refresh', (forwardRequest) => forwardRequest().finally(device.accountActions.signOut));
+  interceptRequests(device.services, '/auth/refresh', (forwardRequest) =>
+    forwardRequest().finally(device.accountActions.signOut),
+  );
   await Promise.allSettled([device.api.callRoute('getAccount', {})]);
   expect(device.services.secureStorage.items.size).toBe(0);
 });

@@ -4,7 +4,16 @@ import fc from 'fast-check';
 import { findRecord, updateRecord } from '@/db/repositories/records';
 
 import { insertTransaction } from '../../tests/support/records';
-import { createConnectedServices, createTestEmail, dropRequest, dropResponse, interceptRequests, startDevice, stopDevices, syncDevices } from '../../tests/support/sync';
+import {
+  createConnectedServices,
+  createTestEmail,
+  dropRequest,
+  dropResponse,
+  interceptRequests,
+  startDevice,
+  stopDevices,
+  syncDevices,
+} from '../../tests/support/sync';
 import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
 
@@ -85,7 +94,9 @@ async function checkConvergence(steps) {
     expect(versions).toContainEqual(record);
     expect(record.updatedAt).toBe(maxBy(versions, ({ updatedAt }) => Date.parse(updatedAt)).updatedAt);
   }
-  const expectedRecords = serverRecords.filter(({ deleted }) => !deleted).map((record) => ({ ...record, syncState: 'synced' }));
+  const expectedRecords = serverRecords
+    .filter(({ deleted }) => !deleted)
+    .map((record) => ({ ...record, syncState: 'synced' }));
   for (const device of devices) {
     expect(sortBy(await device.listRecords('transactions'), ['id'])).toEqual(expectedRecords);
   }
@@ -94,5 +105,8 @@ async function checkConvergence(steps) {
 test('three devices with wrong clocks and an unreliable network converge on the latest version of every record', async () => {
   enableFakeClock();
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 30 });
-  await fc.assert(fc.asyncProperty(stepsArbitrary, checkConvergence).afterEach(stopDevices), { seed: 2026, numRuns: 20 });
+  await fc.assert(fc.asyncProperty(stepsArbitrary, checkConvergence).afterEach(stopDevices), {
+    seed: 2026,
+    numRuns: 20,
+  });
 });

@@ -1,5 +1,12 @@
 import { insertTransaction } from '../../tests/support/records';
-import { createConnectedServices, createTestEmail, recordRequestPaths, startDevice, startSignedInDevice, syncDevices } from '../../tests/support/sync';
+import {
+  createConnectedServices,
+  createTestEmail,
+  recordRequestPaths,
+  startDevice,
+  startSignedInDevice,
+  syncDevices,
+} from '../../tests/support/sync';
 import { setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
 import { getBackupState } from './backup-summary';

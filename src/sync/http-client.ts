@@ -1,21 +1,19 @@
 import { errorResponseSchema } from '@cartload/domain/api/errors';
 import { API_ROUTES, type RouteName, type RouteRequest, type RouteResponse } from '@cartload/domain/api/routes';
-import { gzipSync, strToU8 } from 'fflate';
 
 import type { AccountServices } from '@/services/account-services';
 
 import { ApiError } from './api-error';
+import { encodeBody } from './request-body';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-/** A smaller body fits one packet, so compression would gain nothing. */
-const MIN_COMPRESSED_BODY_LENGTH = 1400;
 
 export type ApiRequest<Name extends RouteName> = RouteRequest<Name> & { signal?: AbortSignal };
 
 interface RequestParts {
   params?: Record<string, string>;
   query?: Record<string, string>;
-  body?: unknown;
+  body?: object;
 }
 
 export interface HttpClient {
@@ -36,8 +34,8 @@ export function createHttpClient(services: Pick<AccountServices, 'apiUrl' | 'fet
     async sendRequest<Name extends RouteName>(routeName: Name, request: ApiRequest<Name>, sessionToken?: string) {
       const { method, path, response: responseSchema } = API_ROUTES[routeName];
       const parts = request as RequestParts;
-      const { headers, body } = encodeBody(parts.body);
-      if (sessionToken) headers.authorization = `Bearer ${sessionToken}`;
+      const body = parts.body && encodeBody(parts.body);
+      const headers = { ...body?.headers, ...(sessionToken && { authorization: `Bearer ${sessionToken}` }) };
 
       const controller = new AbortController();
       const abortRequest = () => controller.abort();
@@ -48,7 +46,7 @@ export function createHttpClient(services: Pick<AccountServices, 'apiUrl' | 'fet
 
       try {
         const url = services.apiUrl + formatPath(path, parts);
-        const response = await services.fetch(url, { method, headers, body, signal: controller.signal });
+        const response = await services.fetch(url, { method, headers, body: body?.content, signal: controller.signal });
         const json: unknown = await response.json();
         if (response.ok) return responseSchema.parse(json) as RouteResponse<Name>;
         const { code, message } = errorResponseSchema.parse(json);
@@ -75,14 +73,4 @@ function formatPath(path: string, { params = {}, query }: RequestParts): string 
   const pathname = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
   const search = new URLSearchParams(query).toString();
   return search ? `${pathname}?${search}` : pathname;
-}
-
-function encodeBody(body: unknown): { headers: Record<string, string>; body?: BodyInit } {
-  if (body === undefined) return { headers: {} };
-  const json = JSON.stringify(body);
-  const headers = { 'content-type': 'application/json' };
-  if (json.length < MIN_COMPRESSED_BODY_LENGTH) return { headers, body: json };
-  // The lowest level, because compression runs on the JavaScript thread.
-  const compressedBody = gzipSync(strToU8(json), { level: 1 });
-  return { headers: { ...headers, 'content-encoding': 'gzip' }, body: compressedBody };
 }

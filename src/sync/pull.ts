@@ -5,6 +5,7 @@ import { isEqual, noop, sumBy } from 'es-toolkit';
 import { pullCheckpoint, type SyncProgress } from '@/db/repositories/sync-checkpoint';
 
 import { requireAccount, type CycleContext } from './cycle-context';
+import { downloadPage } from './download-page';
 import { hasSameHistory } from './session-manager';
 
 export function canPullRecords({ device }: Account): boolean {
@@ -13,18 +14,14 @@ export function canPullRecords({ device }: Account): boolean {
 
 /** Returns a function that pulls and stores the next page, and resolves to true when more pages remain. */
 export function createPagePuller(context: CycleContext): () => Promise<boolean> {
-  const { api, database, sessionManager, status, writer, signal } = context;
+  const { database, sessionManager, status, writer } = context;
   let prefetch: { since: string; page: Promise<PullResponse> } | null = null;
-
-  function requestPage(since: string | undefined): Promise<PullResponse> {
-    return api.callRoute('pullRecords', { query: since ? { since } : {}, signal });
-  }
 
   return async function pullPage() {
     const previousAccount = requireAccount(context);
     const checkpoint = await database.read(pullCheckpoint.get);
     const since = checkpoint?.cursor;
-    const page = await (prefetch && prefetch.since === since ? prefetch.page : requestPage(since));
+    const page = await (prefetch && prefetch.since === since ? prefetch.page : downloadPage(context, since));
     prefetch = null;
 
     await sessionManager.updateAccount(page.account);
@@ -36,7 +33,7 @@ export function createPagePuller(context: CycleContext): () => Promise<boolean> 
 
     if (page.hasMore) {
       // The next page downloads while this one is stored. Its failure is handled where it is awaited.
-      prefetch = { since: page.cursor, page: requestPage(page.cursor) };
+      prefetch = { since: page.cursor, page: downloadPage(context, page.cursor) };
       prefetch.page.catch(noop);
     }
 

@@ -1,5 +1,5 @@
-import { MAX_BATCH_BYTE_COUNT, type PushResponse } from '@cartload/domain/api/sync';
-import { groupBy, sumBy, takeWhile } from 'es-toolkit';
+import { MAX_BATCH_BYTE_COUNT, type PushRequest, type PushResponse } from '@cartload/domain/api/sync';
+import { groupBy, noop, sumBy, takeWhile } from 'es-toolkit';
 
 import type { FarmScope } from '@/db/farm-scope';
 import { pullCheckpoint } from '@/db/repositories/sync-checkpoint';
@@ -14,6 +14,12 @@ import {
 import type { SyncState } from '@/db/schema';
 
 import { requireAccount, type CycleContext } from './cycle-context';
+import { encodeBody } from './request-body';
+
+interface PushBatch {
+  records: EntityRecord[];
+  body: PushRequest;
+}
 
 /** True when there are pending records, and the server may accept some of them. */
 export async function hasPushableRecords(context: CycleContext): Promise<boolean> {
@@ -22,31 +28,54 @@ export async function hasPushableRecords(context: CycleContext): Promise<boolean
   return (await context.farmData.read((scope) => listEntitiesInState(scope, 'pending'))).length > 0;
 }
 
-/** Pushes batches until no record is pending. */
+/**
+ * Pushes the pending records. Requests go one at a time, so each has the whole link. While one is in flight, the
+ * previous batch is acknowledged and the next is read and compressed.
+ */
 export async function pushPendingRecords(context: CycleContext): Promise<void> {
-  const { api, farmData, status, writer, signal, maxPushRecordCount } = context;
-  const { farmId } = requireAccount(context);
+  const { api, farmData, status, writer, signal } = context;
   const counts = await farmData.read(countUnsyncedRecords);
   const totalCount = sumBy(counts, ({ syncState, recordCount }) => (syncState === 'pending' ? recordCount : 0));
-  const readBatch = () => farmData.read((scope) => readPendingBatch(scope, maxPushRecordCount));
   let completedCount = 0;
 
-  for (let batch = await readBatch(); batch.length > 0; batch = await readBatch()) {
-    if (batch.length < totalCount && completedCount < totalCount) {
+  function startPush(batch: PushBatch | null) {
+    if (!batch) return null;
+    const response = api.callRoute('pushRecords', { body: batch.body, signal });
+    // The failure is handled where response is awaited.
+    response.catch(noop);
+    return { records: batch.records, response };
+  }
+
+  let push = startPush(await prepareBatch(context, []));
+  while (push) {
+    const { records } = push;
+    if (records.length < totalCount && completedCount < totalCount) {
       status.setState({ progress: { direction: 'upload', completedCount, totalCount } });
     }
-    const response = await api.callRoute('pushRecords', { body: { farmId, records: groupByEntity(batch) }, signal });
-    await writer.commitBatch(response.winners, (scope) => acknowledgeBatch(scope, batch, response));
-    completedCount += batch.length;
+    const nextBatch = await prepareBatch(context, records);
+    const response = await push.response;
+    push = startPush(nextBatch);
+    await writer.commitBatch(response.winners, (scope) => acknowledgeBatch(scope, records, response));
+    completedCount += records.length;
   }
 }
 
-async function readPendingBatch(scope: FarmScope, maxRecordCount: number): Promise<EntityRecord[]> {
+/** Returns null when only inFlightRecords are pending. */
+async function prepareBatch(context: CycleContext, inFlightRecords: EntityRecord[]): Promise<PushBatch | null> {
+  const inFlightIds = inFlightRecords.map(({ record }) => record.id);
+  const pendingRecords = await context.farmData.read((scope) =>
+    listUnsyncedRecords(scope, 'pending', context.maxPushRecordCount, inFlightIds),
+  );
+  if (pendingRecords.length === 0) return null;
+
   let jsonLength = 0;
-  return takeWhile(await listUnsyncedRecords(scope, 'pending', maxRecordCount), ({ record }) => {
+  const records = takeWhile(pendingRecords, ({ record }, index) => {
     jsonLength += JSON.stringify(record).length;
-    return jsonLength <= MAX_BATCH_BYTE_COUNT;
+    return index === 0 || jsonLength <= MAX_BATCH_BYTE_COUNT;
   });
+  const body = { farmId: requireAccount(context).farmId, records: groupByEntity(records) };
+  encodeBody(body);
+  return { records, body };
 }
 
 async function acknowledgeBatch(scope: FarmScope, batch: EntityRecord[], response: PushResponse): Promise<void> {

@@ -68,9 +68,9 @@ export function createSignInFlow(
     signInWithGoogle: () => signIn(() => services.googleSignIn.requestIdToken()),
     resumeRedirectSignIn: () => signIn(() => services.googleSignIn.takeLaunchIdToken()),
     continueWithoutAccount() {
- attempt.setState({ failure: null });
- return sessionManager.startLocalSession();
-},
+      attempt.setState({ failure: null });
+      return sessionManager.startLocalSession();
+    },
     hasSessionExpired: sessionManager.hasSessionExpired,
   };
 }

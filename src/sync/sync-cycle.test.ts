@@ -8,7 +8,16 @@ import { updateRecord } from '@/db/repositories/records';
 
 import { loadDemoSeason } from '../../dev/demo/load-demo-season';
 import { insertField, insertTransaction } from '../../tests/support/records';
-import { createConnectedServices, dropRequest, dropResponse, interceptRequests, recordRequestPaths, startDevice, startSignedInDevice, syncDevices } from '../../tests/support/sync';
+import {
+  createConnectedServices,
+  dropRequest,
+  dropResponse,
+  interceptRequests,
+  recordRequestPaths,
+  startDevice,
+  startSignedInDevice,
+  syncDevices,
+} from '../../tests/support/sync';
 import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
 
@@ -123,7 +132,8 @@ test('large records are split into batches by size', async () => {
     return forwardRequest();
   });
   await tablet.write(async (scope) => {
-    for (const index of range(10)) await insertField(scope, { name: `Field ${index}`, boundaryGeoJson: '1'.repeat(90_000) });
+    for (const index of range(10))
+      await insertField(scope, { name: `Field ${index}`, boundaryGeoJson: '1'.repeat(90_000) });
   });
   await syncDevices(tablet);
   expect(byteCounts).toHaveLength(3);
@@ -131,7 +141,9 @@ test('large records are split into batches by size', async () => {
 });
 
 test('a link that cannot carry a full batch gets smaller ones', async () => {
-  interceptRequests(tablet.services, '/sync/push', (forwardRequest, { body }) => (body.length > 20_000 ? dropRequest() : forwardRequest()));
+  interceptRequests(tablet.services, '/sync/push', (forwardRequest, { body }) =>
+    body.length > 20_000 ? dropRequest() : forwardRequest(),
+  );
   await tablet.write((scope) => loadDemoSeason(scope, { transactionCount: 600 }));
   const results = [];
   while (results.length < 5) results.push(await tablet.sync.syncNow());
@@ -164,7 +176,9 @@ test('a field deleted after more than one batch of its loads stays deleted', asy
 });
 
 test('a later rename on another device does not undo a calibration', async () => {
-  const cart = await tablet.write((scope) => createDeviceCart(scope, tablet.deviceId, { scaleDeviceId: 'a', scaleName: 'A' }));
+  const cart = await tablet.write((scope) =>
+    createDeviceCart(scope, tablet.deviceId, { scaleDeviceId: 'a', scaleName: 'A' }),
+  );
   await syncDevices(tablet, phone);
   await tablet.write((scope) => updateCartSettings(scope, cart.id, { calibrationFactor: 1.02 }));
   await syncDevices(tablet);
@@ -191,12 +205,22 @@ describe('a restore', () => {
     replacement = await startDevice(createConnectedServices(fixture.app));
   });
 
+  function simulateSlowLink() {
+    interceptRequests(replacement.services, '/sync/pull', (forwardRequest) => {
+      jest.setSystemTime(Date.now() + 2000);
+      return forwardRequest();
+    });
+  }
+
   test('reports its progress', async () => {
+    simulateSlowLink();
     const fractions = [];
-    replacement.sync.status.subscribe(({ progress }) => progress && fractions.push(progress.completedCount / progress.totalCount));
+    replacement.sync.status.subscribe(
+      ({ progress }) => progress && fractions.push(progress.completedCount / progress.totalCount),
+    );
     await replacement.signIn(fixture.email);
     expect(fractions[0]).toBeLessThan(0.3);
- expect(fractions.at(-1)).toBeGreaterThan(0.7);
+    expect(fractions.at(-1)).toBeGreaterThan(0.7);
   });
 
   test('does not notify the screens for every page', async () => {
@@ -207,8 +231,11 @@ describe('a restore', () => {
   });
 
   test('continues from the last stored page after a restart', async () => {
+    simulateSlowLink();
     let pageCount = 0;
-    const removeInterceptor = interceptRequests(replacement.services, '/sync/pull', (forwardRequest) => ++pageCount > 3 ? dropRequest() : forwardRequest());
+    const removeInterceptor = interceptRequests(replacement.services, '/sync/pull', (forwardRequest) =>
+      ++pageCount > 3 ? dropRequest() : forwardRequest(),
+    );
     await replacement.signIn(fixture.email);
     removeInterceptor();
     const paths = recordRequestPaths(replacement.services);
@@ -217,7 +244,8 @@ describe('a restore', () => {
     expect(paths.length).toBeLessThan(5);
   });
 
-  test('is not awaited by the backup of a new load', async () => {
+  test('does not delay the backup of a new load', async () => {
+    simulateSlowLink();
     const unsubscribe = replacement.sync.status.subscribe(({ progress }) => {
       if (!progress) return;
       unsubscribe();

@@ -1,6 +1,12 @@
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { insertTransaction } from '../../tests/support/records';
-import { dropRequest, interceptRequests, recordRequestPaths, startDevice, startSignedInDevice } from '../../tests/support/sync';
+import {
+  dropRequest,
+  interceptRequests,
+  recordRequestPaths,
+  startDevice,
+  startSignedInDevice,
+} from '../../tests/support/sync';
 import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { getBackupState } from './backup-summary';
 
@@ -94,7 +100,9 @@ test('a write commits while a request hangs', async () => {
 });
 
 test('a 5xx leaves the record pending and the state offline', async () => {
-  interceptRequests(device.services, '/', async () => Response.json({ code: 'internalError', message: '' }, { status: 500 }));
+  interceptRequests(device.services, '/', async () =>
+    Response.json({ code: 'internalError', message: '' }, { status: 500 }),
+  );
   await device.write(insertTransaction);
   await device.sync.syncNow();
   expect(await device.listRecords('transactions')).toMatchObject([{ syncState: 'pending' }]);

@@ -18,7 +18,7 @@ export function setUpSyncFixture() {
     await stopDevices();
     jest.useRealTimers();
   });
-  afterAll(() => fixture.app.close());
+  afterAll(() => fixture.app?.close());
   return fixture;
 }
 

@@ -8,8 +8,11 @@ import { listRecords } from '@/db/repositories/records';
 import { startAccountRuntime } from '@/runtime/account-runtime';
 import { openCoreRuntime } from '@/runtime/core-runtime';
 import type { Fetch } from '@/services/account-services';
+import type { Services } from '@/services/services';
 
 import { createNodeServices, type NodeServices } from '../../dev/node/create-node-services';
+
+type DeviceServices = Omit<NodeServices, 'openSqlDriver'> & Pick<Services, 'openSqlDriver'>;
 
 /** A new user, so that tests can share one server. */
 export function createTestEmail(): string {
@@ -38,7 +41,7 @@ export function createConnectedServices(app: FastifyInstance, overrides: Partial
  * Returns a function that removes the interceptor.
  */
 export function interceptRequests(
-  { network }: NodeServices,
+  { network }: DeviceServices,
   pathPrefix: string,
   interceptor: (forwardRequest: () => ReturnType<Fetch>, init: RequestInit) => ReturnType<Fetch>,
 ): () => void {
@@ -59,7 +62,7 @@ export function dropResponse(forwardRequest: () => Promise<unknown>): Promise<ne
 }
 
 /** Returns an array that receives the path of every later request. */
-export function recordRequestPaths({ network }: NodeServices): string[] {
+export function recordRequestPaths({ network }: DeviceServices): string[] {
   const { transport } = network;
   const paths: string[] = [];
   network.transport = (url, init) => {
@@ -69,10 +72,10 @@ export function recordRequestPaths({ network }: NodeServices): string[] {
   return paths;
 }
 
-const stopFunctions = new Map<NodeServices, () => Promise<void>>();
+const stopFunctions = new Map<DeviceServices, () => Promise<void>>();
 
 /** Starting a device on the services of a running one is an app restart. */
-export async function startDevice(services: NodeServices) {
+export async function startDevice(services: DeviceServices) {
   await stopFunctions.get(services)?.();
   const core = await openCoreRuntime(services);
   const { members, stop } = await startAccountRuntime(core);
@@ -83,7 +86,8 @@ export async function startDevice(services: NodeServices) {
     ...members,
     services,
     write: core.farmData.write,
-    listRecords: <Name extends EntityName>(entityName: Name) => core.farmData.read((scope) => listRecords(scope, entityName)),
+    listRecords: <Name extends EntityName>(entityName: Name) =>
+      core.farmData.read((scope) => listRecords(scope, entityName)),
     getCatalog: core.farmData.catalog.getState,
     /** Signs in and completes the first sync. */
     async signIn(email: string): Promise<void> {

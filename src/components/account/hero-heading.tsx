@@ -5,12 +5,19 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 export function HeroHeading({ icon, title, caption }: { icon: IconName; title: string; caption: string }) {
   return (
     <View style={styles.row}>
       <IconTile icon={icon} tone="hero" size={60} />
       <View style={styles.text}>
-        <Text variant="figure" color="onHero" role="heading" aria-level={2}>
+        <Text
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'figure'}
+          color="onHero"
+          role="heading"
+          aria-level={2}
+        >
           {title}
         </Text>
         <Text variant="caption" color="onHeroMuted">

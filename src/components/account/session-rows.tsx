@@ -1,13 +1,13 @@
 import type { Account } from '@cartload/domain/api/account';
 import type { ClientType } from '@cartload/domain/plans';
+import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 
 import { ItemRow } from '@/components/ui/item-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useConfirmation } from '@/context/confirmation-context';
-import { useServices } from '@/context/runtime-context';
+import { useRuntime } from '@/context/runtime-context';
 import { useAccountDeletion, useSignOut } from '@/hooks/use-account';
-import { useSyncStatus } from '@/hooks/use-backup';
 import { formatCount } from '@/lib/format-number';
 
 function getSignOutMessage(clientType: ClientType, unsyncedCount: number): string {
@@ -32,14 +32,18 @@ function getDeletionMessage(clientType: ClientType, { role }: Account): string {
 }
 
 export function SessionRows({ account }: { account: Account }) {
-  const { clientType } = useServices();
-  const { unsyncedCount } = useSyncStatus();
+  const { services, sync } = useRuntime();
+  const { clientType } = services;
   const requestConfirmation = useConfirmation();
   const signOut = useSignOut();
   const deletion = useAccountDeletion();
-  const isBusy = signOut.isPending || deletion.isPending;
+  const finalSync = useMutation({ mutationFn: sync.syncNow });
+  const isSigningOut = finalSync.isPending || signOut.isPending;
+  const isBusy = isSigningOut || deletion.isPending;
 
   async function confirmSignOut() {
+    if (clientType === 'desktop' && sync.status.getState().unsyncedCount > 0) await finalSync.mutateAsync();
+    const { unsyncedCount } = sync.status.getState();
     const isConfirmed = await requestConfirmation({
       title: 'Sign out?',
       message: getSignOutMessage(clientType, unsyncedCount),
@@ -65,7 +69,7 @@ export function SessionRows({ account }: { account: Account }) {
         icon="logout"
         tone="neutral"
         title="Sign out"
-        trailing={signOut.isPending && <ActivityIndicator aria-label="Signing out" />}
+        trailing={isSigningOut && <ActivityIndicator aria-label="Signing out" />}
         onPress={isBusy ? undefined : confirmSignOut}
       />
       <ItemRow

@@ -30,7 +30,8 @@ export function SignInButtons() {
   async function signIn() {
     localStart.reset();
     const isSignedIn = await signInFlow.signInWithGoogle();
-    if (isSignedIn && sync.status.getState().access === 'otherBackupDevice') router.navigate('/backup');
+    const needsBackupChoice = isSignedIn && sync.status.getState().access === 'otherBackupDevice';
+    if (needsBackupChoice && !isSignInRoute) router.navigate('/backup');
   }
 
   return (

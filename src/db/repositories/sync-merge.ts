@@ -30,7 +30,9 @@ export async function mergeServerRecords(scope: FarmScope, deviceId: string, bat
     const { properties } = TABLE_LAYOUTS[entityName];
     const rows = records.map((record) => properties.map(({ key }) => record[key]));
     const values = properties.map((_, index) => `value ->> ${index}`);
-    const selectSql = `SELECT ${values.join(', ')}, 'synced' FROM json_each(?) WHERE TRUE`;
+    // Without the materialized JSONB, SQLite serializes and parses each row again for every column.
+    const selectSql = `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+      SELECT ${values.join(', ')}, 'synced' FROM incoming WHERE TRUE`;
     await scope.driver.executeQuery(buildMergeSql(entityName, selectSql), [JSON.stringify(rows)]);
   }
 

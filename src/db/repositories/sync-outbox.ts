@@ -53,6 +53,7 @@ export async function listUnsyncedRecords(
   scope: FarmScope,
   syncState: UnsyncedState,
   maxRecordCount: number,
+  excludedIds: string[] = [],
 ): Promise<EntityRecord[]> {
   const entityNames = await listEntitiesInState(scope, syncState);
   const entityRecords: EntityRecord[] = [];
@@ -62,8 +63,9 @@ export async function listUnsyncedRecords(
     const { tableName, properties, columnNames } = TABLE_LAYOUTS[entityName];
     const rows = await scope.driver.executeQuery(
       `SELECT ${columnNames.join(', ')} FROM ${tableName}
-        WHERE farm_id = ? AND sync_state = ? AND ${IS_UNSYNCED} AND ${condition} LIMIT ?`,
-      [scope.farmId, syncState, maxRecordCount - entityRecords.length],
+        WHERE farm_id = ? AND sync_state = ? AND ${IS_UNSYNCED} AND ${condition}
+        AND id NOT IN (SELECT value FROM json_each(?)) LIMIT ?`,
+      [scope.farmId, syncState, JSON.stringify(excludedIds), maxRecordCount - entityRecords.length],
     );
     for (const row of rows) {
       const record: Record<string, unknown> = {};

@@ -29,9 +29,11 @@ export function startAppStoreBilling(store: StoreBilling, dependencies: BillingD
     async listOffers() {
       const products = await store.listProducts(PRO_PLANS.map(({ planId }) => planId));
       if (products.length === 0) throw new Error('The store sells none of PRO_PLANS');
+      const transactions = await store.listCurrentTransactions();
       return PRO_PLANS.flatMap((plan) => {
         const product = products.find(({ productId }) => productId === plan.planId);
-        return product ? { ...plan, displayPrice: product.displayPrice } : [];
+        const isSubscribed = transactions.some(({ productId }) => productId === plan.planId);
+        return product ? { ...plan, displayPrice: product.displayPrice, isSubscribed } : [];
       });
     },
 

@@ -11,6 +11,8 @@ export interface PlanOffer {
   licenseCount: number;
   /** The price of one year. */
   displayPrice: string;
+  /** True when this device's store account has an active subscription to the plan. */
+  isSubscribed: boolean;
 }
 
 /** `scheduled` is a downgrade, which starts at the next renewal. After `pending`, see BillingState.pendingStep. */

@@ -1,4 +1,4 @@
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppShell } from '@/components/shell/app-shell';
@@ -20,7 +20,7 @@ beforeEach(() => {
 afterEach(closeApp);
 
 async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await runningRuntime?.stop();
   runningRuntime = null;
 }

@@ -1,0 +1,25 @@
+import { gzipSync, strToU8 } from 'fflate';
+
+/** A smaller body fits one packet, so compression would gain nothing. */
+const MIN_COMPRESSED_BODY_LENGTH = 1400;
+
+interface EncodedBody {
+  headers: Record<string, string>;
+  content: BodyInit;
+}
+
+const encodedBodies = new WeakMap<object, EncodedBody>();
+
+/** The result is cached by the identity of body, so a large one can be encoded ahead of its request. */
+export function encodeBody(body: object): EncodedBody {
+  const encodedBody = encodedBodies.get(body) ?? encodeJson(JSON.stringify(body));
+  encodedBodies.set(body, encodedBody);
+  return encodedBody;
+}
+
+function encodeJson(json: string): EncodedBody {
+  const headers = { 'content-type': 'application/json' };
+  if (json.length < MIN_COMPRESSED_BODY_LENGTH) return { headers, content: json };
+  // The lowest level, because compression runs on the JavaScript thread.
+  return { headers: { ...headers, 'content-encoding': 'gzip' }, content: gzipSync(strToU8(json), { level: 1 }) };
+}

@@ -1,0 +1,78 @@
+import { setLicenseCount } from '../../../dev/server/injected-client';
+import { insertField, insertTruck } from '../../../tests/support/records';
+import { pairTestScale } from '../../../tests/support/scale';
+import { interceptRequests, recordRequestPaths } from '../../../tests/support/sync';
+import { setUpSyncFixture } from '../../../tests/support/sync-fixture';
+import { advanceTime, startTeamCart } from '../../../tests/support/team';
+
+const fixture = setUpSyncFixture();
+
+async function countReports(services, action) {
+  const paths = recordRequestPaths(services);
+  await action();
+  return paths.filter((path) => path.endsWith('/live')).length;
+}
+
+/** Delivers a sample a second while no timer runs, as on Android with the screen off. */
+async function deliverSamplesWithoutTimers({ recorder }, sampleCount) {
+  for (let index = 0; index < sampleCount; index += 1) {
+    jest.setSystemTime(Date.now() + 1000);
+    recorder.handleEvent({ ...recorder.state.getState().lastSample, type: 'weight', timeMs: Date.now() });
+    for (let turn = 0; turn < 10; turn += 1) await new Promise(setImmediate);
+  }
+}
+
+test('reports the weight, field and truck', async () => {
+  const { runtime, getLiveCart } = await startTeamCart(fixture);
+  const field = await runtime.farmData.write((scope) => insertField(scope));
+  const truck = await runtime.farmData.write((scope) => insertTruck(scope));
+  runtime.preferences.setState({ currentFieldId: field.id, currentTruckId: truck.id });
+  await advanceTime(2500);
+  expect(await getLiveCart()).toMatchObject({ lastWeightLb: 30_000, fieldId: field.id, truckId: truck.id });
+});
+
+test('reports an unload in progress', async () => {
+  const { services, getLiveCart } = await startTeamCart(fixture);
+  services.scaleLink.unload(20_000);
+  await advanceTime(10_000);
+  expect((await getLiveCart()).isUnloading).toBe(true);
+});
+
+test('reports no weight after the scale disconnects', async () => {
+  const { services, getLiveCart } = await startTeamCart(fixture);
+  services.scaleLink.dropLink();
+  await advanceTime(4000);
+  expect((await getLiveCart()).lastWeightLb).toBeNull();
+});
+
+test('reports every 2 s while timers are paused', async () => {
+  const { services, runtime } = await startTeamCart(fixture);
+  await deliverSamplesWithoutTimers(runtime, 2);
+  expect(await countReports(services, () => deliverSamplesWithoutTimers(runtime, 10))).toBe(5);
+});
+
+test('replaces an unanswered report after 10 s while timers are paused', async () => {
+  const { services, runtime } = await startTeamCart(fixture);
+  const signals = [];
+  interceptRequests(services, '/carts/', (_forwardRequest, { signal }) => new Promise(() => signals.push(signal)));
+  await deliverSamplesWithoutTimers(runtime, 15);
+  expect(signals.map((signal) => signal.aborted)).toEqual([true, false]);
+});
+
+test('waits 10 s after a refused report', async () => {
+  const { owner, services } = await startTeamCart(fixture);
+  await setLicenseCount(owner, 2);
+  await advanceTime(4000);
+  expect(await countReports(services, () => advanceTime(10_000))).toBe(1);
+});
+
+test('reports nothing with 2 licenses', async () => {
+  const { services } = await startTeamCart(fixture, 2);
+  expect(await countReports(services, () => advanceTime(12_000))).toBe(0);
+});
+
+test('reports nothing from a device that only watches the scale', async () => {
+  const { services, runtime } = await startTeamCart(fixture);
+  await pairTestScale(runtime, { role: 'watch' });
+  expect(await countReports(services, () => advanceTime(12_000))).toBe(0);
+});
