@@ -1,0 +1,1 @@
+export { MonitorCheckScreen as default } from '@/components/calibration/monitor-check-screen';
