@@ -1,3 +1,4 @@
+import { SuggestionBanners } from '@/components/suggestions/suggestion-banners';
 import { RemoteChangeBanner } from '@/components/team/remote-change-banner';
 
 import { BackgroundBanner } from './background-banner';
@@ -13,6 +14,7 @@ export function CartBanners() {
       <WriteFailureBanner />
       <NotRecordingBanner />
       <RecoveryBanner />
+      <SuggestionBanners />
       <RemoteChangeBanner />
       <BackgroundBanner />
       <LocationBanner />
