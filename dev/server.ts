@@ -2,6 +2,7 @@
 import closeWithGrace from 'close-with-grace';
 
 import { exitWithError } from '../server/src/exit-with-error';
+import { DESKTOP_HOSTNAME } from './desktop-site';
 import { buildDevServer } from './server/build-dev-server';
 import { startDemoTablets } from './server/demo-tablets';
 import { createMemoryStore } from './server/memory-store';
@@ -27,6 +28,7 @@ async function startDevServer(): Promise<void> {
   console.log(
     `Dev server at ${url}, storing data in ${databaseUrl ? 'PostgreSQL' : 'memory (DATABASE_URL is not set)'}`,
   );
+  console.log(`Phone app in a browser: http://localhost:8081\nDesktop site: http://${DESKTOP_HOSTNAME}:8081`);
 }
 
 startDevServer().catch(exitWithError);

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { mapValues } from 'es-toolkit';
 
 import type { TableRows } from '../../server/src/store/rows';
-import type { Queries, SessionContext, Store, Tables } from '../../server/src/store/store';
+import type { Queries, RecordQueries, SessionContext, Store, Tables } from '../../server/src/store/store';
 import { createMemoryRecords } from './memory-records';
 import { createMemoryTable, type WriteEntry } from './memory-table';
 
@@ -12,19 +12,28 @@ const writeEntry: WriteEntry = (map, key, value) => {
   else map.set(key, value);
 };
 
-async function findSessionContext(tables: Tables, sessionId: string): Promise<SessionContext | null> {
+async function findSessionContext(tables: Tables & RecordQueries, sessionId: string): Promise<SessionContext | null> {
   const session = await tables.sessions.findRow({ id: sessionId });
   if (!session) return null;
   const { uid, farmId, deviceId } = session;
-  const [user, farmState, memberships, licenseGrants, displacedDevice] = await Promise.all([
+  const [user, farmState, memberships, licenseGrants, displacedDevice, carts] = await Promise.all([
     tables.users.findRow({ uid }),
     tables.farmStates.findRow({ farmId }),
     tables.memberships.listRows({ farmId }),
     tables.licenseGrants.listRows({ farmId }),
     tables.displacedDevices.findRow({ farmId, deviceId }),
+    tables.listRecords(farmId, 'carts'),
   ]);
   if (!user || !farmState) return null;
-  return { session, user, farmState, memberships, licenseGrants, displacedAt: displacedDevice?.displacedAt ?? null };
+  return {
+    session,
+    user,
+    farmState,
+    memberships,
+    licenseGrants,
+    displacedAt: displacedDevice?.displacedAt ?? null,
+    deviceCartIds: carts.filter((cart) => !cart.deleted && cart.recordingDeviceId === deviceId).map(({ id }) => id),
+  };
 }
 
 export function createMemoryStore(): Store {
@@ -44,8 +53,8 @@ export function createMemoryStore(): Store {
   };
 
   function createQueries(write: WriteEntry): Queries {
-    const tables = mapValues(tableOpeners, (openTable) => openTable(write)) as Tables;
-    return { ...tables, ...openRecords(write), findSessionContext: (id) => findSessionContext(tables, id) };
+    const tables = { ...(mapValues(tableOpeners, (openTable) => openTable(write)) as Tables), ...openRecords(write) };
+    return { ...tables, findSessionContext: (id) => findSessionContext(tables, id) };
   }
 
   async function runWithRollback<Result>(operation: (queries: Queries) => Promise<Result>): Promise<Result> {

@@ -45,7 +45,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
   });
-  const sessionTokens = await createSessionTokens(options.sessionSecret);
+  const sessionTokens = createSessionTokens(options.sessionSecret);
 
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
@@ -54,7 +54,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     app.server.keepAliveTimeout = 1;
   });
   registerAuthentication(app, sessionTokens);
-  await registerSecurityHeaders(app);
+  registerSecurityHeaders(app);
   await registerRateLimit(app, options.requestsPerMinute);
   await app.register(cookie);
   await app.register(compress, {

@@ -41,8 +41,8 @@ describeOnBothStores('authentication', (server) => {
 
   test('a session token signed with another secret is refused', async () => {
     const { deviceId } = await createOwner(server);
-    const otherTokens = await createSessionTokens('another secret');
-    const token = await otherTokens.signToken(await server.store.sessions.findRow({ deviceId }));
+    const otherTokens = createSessionTokens('another secret');
+    const token = otherTokens.signToken(await server.store.sessions.findRow({ deviceId }));
     await expect(createRouteCaller(server.app, token)('getAccount')).rejects.toMatchObject(UNAUTHENTICATED);
   });
 

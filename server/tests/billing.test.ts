@@ -55,49 +55,49 @@ function declareBillingTests(server) {
   const getEntitlement = async (client = owner) => (await client.callRoute('getAccount')).entitlement;
 
   async function sendNotification(notificationType, values, signer = appStore) {
-    const signedTransactionInfo = values && (await signTransaction(values, signer));
+    const signedTransactionInfo = values && signTransaction(values, signer);
     const data = { ...APP, environment: 'Production', signedTransactionInfo };
-    const signedPayload = await signer.signPayload({ notificationType, signedDate: NOW_MS, data });
+    const signedPayload = signer.signPayload({ notificationType, signedDate: NOW_MS, data });
     return createRouteCaller(server.app)('receiveAppStoreNotification', { body: { signedPayload } });
   }
 
   test("a purchase grants the product's licenses until it expires", async () => {
-    const { entitlement } = await submitReceipt(await signTransaction());
+    const { entitlement } = await submitReceipt(signTransaction());
     expect(entitlement).toEqual({ tier: 'pro', licenseCount: 3, expiresAt: new Date(getDayMs(355)).toISOString() });
   });
 
   test('a restored purchase does not add licenses', async () => {
-    await submitReceipt(await signTransaction());
-    expect((await submitReceipt(await signTransaction({ signedDate: NOW_MS }))).entitlement.licenseCount).toBe(3);
+    await submitReceipt(signTransaction());
+    expect((await submitReceipt(signTransaction({ signedDate: NOW_MS }))).entitlement.licenseCount).toBe(3);
   });
 
   test('a Sandbox purchase is accepted, as App Review needs', async () => {
-    expect((await submitReceipt(await signTransaction({ environment: 'Sandbox' }))).entitlement.tier).toBe('pro');
+    expect((await submitReceipt(signTransaction({ environment: 'Sandbox' }))).entitlement.tier).toBe('pro');
   });
 
   test('an appAccountToken in upper case names the same farm', async () => {
-    const receipt = await signTransaction({ appAccountToken: owner.account.farmId.toUpperCase() });
+    const receipt = signTransaction({ appAccountToken: owner.account.farmId.toUpperCase() });
     expect((await submitReceipt(receipt)).entitlement.tier).toBe('pro');
   });
 
   test("a purchase dated ahead of the server's clock applies at once", async () => {
-    const receipt = await signTransaction({ purchaseDate: Date.now() + 60_000 });
+    const receipt = signTransaction({ purchaseDate: Date.now() + 60_000 });
     expect((await submitReceipt(receipt)).entitlement.tier).toBe('pro');
   });
 
   test('the plan lapses without a notification', async () => {
-    await submitReceipt(await signTransaction());
+    await submitReceipt(signTransaction());
     advanceClock(356 * DAY_MS);
     expect((await addDevice(server, owner)).account.entitlement.tier).toBe('free');
   });
 
   test('an expired receipt grants nothing', async () => {
-    expect((await submitReceipt(await signTransaction({ expiresDate: getDayMs(-1) }))).entitlement.tier).toBe('free');
+    expect((await submitReceipt(signTransaction({ expiresDate: getDayMs(-1) }))).entitlement.tier).toBe('free');
   });
 
-  async function alterTransaction() {
-    const [header, , signature] = (await signTransaction()).split('.');
-    const [, payload] = (await signTransaction({ productId: 'cartload.pro.yearly.10' })).split('.');
+  function alterTransaction() {
+    const [header, , signature] = signTransaction().split('.');
+    const [, payload] = signTransaction({ productId: 'cartload.pro.yearly.10' }).split('.');
     return [header, payload, signature].join('.');
   }
 
@@ -111,19 +111,19 @@ function declareBillingTests(server) {
     ['without a farm', () => signTransaction({ appAccountToken: undefined })],
     ['from the dev app', () => createStandInReceipt(owner.account.farmId, 3)],
   ])('a receipt %s grants nothing', async (_description, createReceipt) => {
-    await expect(submitReceipt(await createReceipt())).rejects.toMatchObject({ code: 'invalidReceipt' });
+    await expect(submitReceipt(createReceipt())).rejects.toMatchObject({ code: 'invalidReceipt' });
     expect((await getEntitlement()).tier).toBe('free');
   });
 
   test("another farm's receipt grants nothing", async () => {
     const neighbor = await createOwner(server);
-    await expect(submitReceipt(await signTransaction(), neighbor)).rejects.toMatchObject({ code: 'otherFarmReceipt' });
+    await expect(submitReceipt(signTransaction(), neighbor)).rejects.toMatchObject({ code: 'otherFarmReceipt' });
     expect((await getEntitlement(neighbor)).tier).toBe('free');
   });
 
   test('a receipt replayed after its refund grants nothing', async () => {
     await sendNotification('REFUND', { revocationDate: getDayMs(-1), signedDate: getDayMs(-1) });
-    expect((await submitReceipt(await signTransaction())).entitlement.tier).toBe('free');
+    expect((await submitReceipt(signTransaction())).entitlement.tier).toBe('free');
   });
 
   test('a forged notification grants nothing', async () => {

@@ -1,6 +1,6 @@
 import { createTransactionCsvFormatter } from '@cartload/domain/csv/transactions-csv';
 import { createDefaultCrops } from '@cartload/domain/default-crops';
-import { sortBy } from 'es-toolkit';
+import { delay, sortBy } from 'es-toolkit';
 
 import { createDemoSeason } from '../../dev/demo/demo-season';
 import { createRouteCaller, pushAllRecords, setLicenseCount } from '../../dev/server/injected-client';
@@ -8,7 +8,7 @@ import { createMember, createOwner, pushBatch } from '../../tests/support/server
 import { buildTransaction } from '../../tests/support/server-records';
 import { describeOnBothStores } from '../../tests/support/server-suite';
 
-describeOnBothStores('CSV export', (server) => {
+function declareExportTests(server) {
   let owner, key, createdAt;
   const downloadCsv = (query = { key }, headers = {}) =>
     server.app.inject({ url: '/reports/transactions.csv', query, headers });
@@ -29,6 +29,18 @@ describeOnBothStores('CSV export', (server) => {
     expect(response.body).toBe(
       formatter.header + formatter.formatRecords(sortBy(season.transactions, ['recordedAt', 'id'])),
     );
+  });
+
+  test.each(['gzip', 'identity'])('a failure during a download with encoding %s aborts it', async (encoding) => {
+    await pushBatch(owner, { transactions: [buildTransaction(owner)] });
+    jest.spyOn(server.store, 'findRecords').mockImplementationOnce(async () => {
+      await delay(50);
+      throw new Error('Simulated failure');
+    });
+    const download = fetch(`${server.url}/reports/transactions.csv?key=${key}`, {
+      headers: { 'accept-encoding': encoding },
+    });
+    await expect(download.then((response) => response.text())).rejects.toThrow(/terminated|fetch failed/);
   });
 
   test('omits deleted loads', async () => {
@@ -94,4 +106,6 @@ describeOnBothStores('CSV export', (server) => {
       await expect(member.callRoute(routeName)).rejects.toMatchObject({ code: 'ownerRequired' });
     },
   );
-});
+}
+
+describeOnBothStores('CSV export', declareExportTests, { log: { level: 'silent' } });

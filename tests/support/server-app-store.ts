@@ -1,7 +1,7 @@
 // Signs data in the App Store's format with a generated certificate chain.
 import { generateKeyPairSync, type KeyPairKeyObjectResult } from 'node:crypto';
 
-import { SignJWT } from 'jose';
+import jwt from 'jsonwebtoken';
 import { KJUR } from 'jsrsasign';
 
 /** Apple's library requires these extensions on the two certificates below the root. */
@@ -46,6 +46,6 @@ export function createAppStoreSigner() {
   return {
     rootCertificate,
     signPayload: (payload: Record<string, unknown>) =>
-      new SignJWT(payload).setProtectedHeader({ alg: 'ES256', x5c }).sign(leaf.privateKey),
+      jwt.sign(payload, leaf.privateKey, { algorithm: 'ES256', header: { alg: 'ES256', x5c }, noTimestamp: true }),
   };
 }

@@ -21,6 +21,6 @@ export function registerAuthentication(app: FastifyInstance, sessionTokens: Sess
   app.decorateRequest('caller', null);
   app.addHook('onRequest', async (request) => {
     const token = getBearerToken(request);
-    if (token) request.sessionId = await sessionTokens.verifyToken(token);
+    if (token) request.sessionId = sessionTokens.verifyToken(token);
   });
 }

@@ -27,12 +27,16 @@ export type AddRoute = <Name extends RouteName>(
   handler: (input: HandlerInput<Name>) => Promise<HandlerResult<Name>>,
 ) => void;
 
+/** These are called every few seconds, so only their failures are logged. */
+const POLLED_ROUTE_NAMES: RouteName[] = ['checkHealth', 'getLiveCarts', 'putLiveReading'];
+
 export function createRouter(app: FastifyInstance, store: Store): AddRoute {
   return (name, handler) => {
     const route: RouteDefinition = API_ROUTES[name];
     app.route({
       method: route.method,
       url: route.path,
+      logLevel: POLLED_ROUTE_NAMES.includes(name) ? 'error' : undefined,
       schema: omitBy({ params: route.params, querystring: route.query, body: route.body }, isUndefined),
       // Before the body is read, so that an anonymous request costs no parsing.
       async preParsing(request) {

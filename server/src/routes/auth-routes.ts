@@ -20,7 +20,7 @@ export function addAuthRoutes({ addRoute, store, sessionTokens, identityVerifier
     if (caller.session.clientType === 'desktop') {
       reply.setCookie(COOKIE_NAME, refreshToken, { ...COOKIE_OPTIONS, maxAge: COOKIE_MAX_AGE_SECONDS });
     }
-    return { sessionToken: await sessionTokens.signToken(caller.session), account: buildAccount(caller, salesContact) };
+    return { sessionToken: sessionTokens.signToken(caller.session), account: buildAccount(caller, salesContact) };
   }
 
   addRoute('signIn', async ({ body: { idToken, ...device }, reply }) => {

@@ -14,13 +14,8 @@ export async function requireCart(queries: Queries, farmId: string, cartId: stri
   return cart;
 }
 
-export async function requireRecordingDevice(
-  queries: Queries,
-  { farmId, session }: Caller,
-  cartId: string,
-): Promise<void> {
-  const cart = await requireCart(queries, farmId, cartId);
-  if (cart.recordingDeviceId !== session.deviceId) {
-    throw new ApiError('notRecordingDevice', `recordingDeviceId of cart ${cartId} is not ${session.deviceId}`);
-  }
+export async function requireRecordingDevice(queries: Queries, caller: Caller, cartId: string): Promise<void> {
+  if (caller.deviceCartIds.includes(cartId)) return;
+  await requireCart(queries, caller.farmId, cartId);
+  throw new ApiError('notRecordingDevice', `recordingDeviceId of cart ${cartId} is not ${caller.session.deviceId}`);
 }

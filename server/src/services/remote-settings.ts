@@ -4,7 +4,7 @@ import { isNull, omitBy } from 'es-toolkit';
 import type { RemoteSettings } from '../store/rows';
 import type { Store } from '../store/store';
 import type { Caller } from './access';
-import { listCarts, requireCart, requireRecordingDevice } from './carts';
+import { requireCart, requireRecordingDevice } from './carts';
 import { getNextVersion } from './clock';
 import { requireFarmAccess, requireOwner, requireTeamAccess } from './guards';
 
@@ -26,11 +26,9 @@ export async function listPendingSettings(store: Store, farmId: string): Promise
 
 /** Returns the pending changes of the carts that the caller's device records for. */
 export async function listDevicePendingSettings(store: Store, caller: Caller): Promise<PendingCartSettings[]> {
-  const { farmId, session } = caller;
-  const pendingSettings = await listPendingSettings(store, farmId);
-  if (pendingSettings.length === 0) return [];
-  const deviceCarts = (await listCarts(store, farmId)).filter((cart) => cart.recordingDeviceId === session.deviceId);
-  return pendingSettings.filter(({ cartId }) => deviceCarts.some((cart) => cart.id === cartId));
+  if (caller.deviceCartIds.length === 0) return [];
+  const pendingSettings = await listPendingSettings(store, caller.farmId);
+  return pendingSettings.filter(({ cartId }) => caller.deviceCartIds.includes(cartId));
 }
 
 export async function changeCartSettings(

@@ -1,37 +1,30 @@
-import { webcrypto } from 'node:crypto';
+import { createSecretKey } from 'node:crypto';
 
-import { errors, jwtVerify, SignJWT } from 'jose';
+import jwt, { type JwtPayload } from 'jsonwebtoken';
 
 import type { Session } from '../store/rows';
 
 const ALGORITHM = 'HS256';
 
 export interface SessionTokens {
-  signToken(session: Session): Promise<string>;
+  signToken(session: Session): string;
   /** Returns the session id, or null when token is malformed, forged or expired. */
-  verifyToken(token: string): Promise<string | null>;
+  verifyToken(token: string): string | null;
 }
 
-export async function createSessionTokens(secret: string): Promise<SessionTokens> {
-  const keyAlgorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const key = await webcrypto.subtle.importKey('raw', Buffer.from(secret), keyAlgorithm, false, ['sign', 'verify']);
+export function createSessionTokens(secret: string): SessionTokens {
+  const key = createSecretKey(secret, 'utf8');
 
   return {
     signToken({ id, uid, deviceId, clientType }) {
-      return new SignJWT({ sid: id, deviceId, clientType })
-        .setProtectedHeader({ alg: ALGORITHM })
-        .setSubject(uid)
-        .setExpirationTime('1h')
-        .sign(key);
+      return jwt.sign({ sid: id, deviceId, clientType }, key, { algorithm: ALGORITHM, subject: uid, expiresIn: '1h' });
     },
 
-    async verifyToken(token) {
+    verifyToken(token) {
       try {
-        const { payload } = await jwtVerify<{ sid: string }>(token, key, { algorithms: [ALGORITHM] });
-        return payload.sid;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
-        throw error;
+        return (jwt.verify(token, key, { algorithms: [ALGORITHM] }) as JwtPayload).sid;
+      } catch {
+        return null;
       }
     },
   };

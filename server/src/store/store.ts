@@ -68,6 +68,8 @@ export interface SessionContext {
   memberships: Membership[];
   licenseGrants: LicenseGrant[];
   displacedAt: string | null;
+  /** The carts, not deleted, whose recordingDeviceId is the session's deviceId. */
+  deviceCartIds: string[];
 }
 
 export interface Queries extends Tables, RecordQueries {

@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 
 import { OAuth2Client } from 'google-auth-library';
-import { SignJWT, UnsecuredJWT } from 'jose';
+import jwt from 'jsonwebtoken';
 
 import { createGoogleVerifier } from './google-verifier';
 
@@ -29,13 +29,11 @@ beforeEach(() => {
 });
 
 function signIdToken(claims, keys = googleKeys) {
-  return new SignJWT({ ...CLAIMS, ...claims })
-    .setProtectedHeader({ alg: 'RS256', kid: 'current', typ: 'JWT' })
-    .sign(keys.privateKey);
+  return jwt.sign({ ...CLAIMS, ...claims }, keys.privateKey, { algorithm: 'RS256', keyid: 'current' });
 }
 
 test.each(['https://accounts.google.com', 'accounts.google.com'])('accepts a token issued by %s', async (iss) => {
-  expect(await verifier.verifyIdToken(await signIdToken({ iss }))).toEqual({
+  expect(await verifier.verifyIdToken(signIdToken({ iss }))).toEqual({
     subject: '1089',
     email: 'ann@example.com',
     displayName: 'Ann Berg',
@@ -44,13 +42,13 @@ test.each(['https://accounts.google.com', 'accounts.google.com'])('accepts a tok
 
 test.each([
   ['signed with another key', () => signIdToken({}, otherKeys)],
-  ['without a signature', () => new UnsecuredJWT(CLAIMS).encode()],
+  ['without a signature', () => jwt.sign(CLAIMS, null, { algorithm: 'none' })],
   ['for another client', () => signIdToken({ aud: 'other-client' })],
   ['from another issuer', () => signIdToken({ iss: 'https://example.com' })],
   ['that has expired', () => signIdToken({ iat: NOW_SECONDS - 7200, exp: NOW_SECONDS - 3600 })],
   ['with an unverified email', () => signIdToken({ email_verified: false })],
 ])('refuses a token %s, without repeating it', async (_description, createIdToken) => {
-  const idToken = await createIdToken();
+  const idToken = createIdToken();
   await expect(verifier.verifyIdToken(idToken)).rejects.toMatchObject({
     code: 'unauthenticated',
     message: expect.not.stringContaining(idToken),
@@ -60,5 +58,5 @@ test.each([
 test('does not report an outage at Google as a refused token', async () => {
   const outage = new Error('Failed to retrieve verification certificates');
   fetchCertificates.mockRejectedValue(outage);
-  await expect(verifier.verifyIdToken(await signIdToken({}))).rejects.toBe(outage);
+  await expect(verifier.verifyIdToken(signIdToken({}))).rejects.toBe(outage);
 });

@@ -3,6 +3,7 @@ import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
 import { displacedDevices, farmStates, licenseGrants, memberships, sessions, users } from './account-schema';
 import { buildRowJson } from './columns';
+import { carts } from './record-schema';
 
 function aggregateFarmRows<Schema extends typeof memberships | typeof licenseGrants>(table: Schema) {
   return sql<Schema['$inferSelect'][]>`(
@@ -20,6 +21,11 @@ export function prepareSessionContextQuery(db: NodePgDatabase) {
       memberships: aggregateFarmRows(memberships),
       licenseGrants: aggregateFarmRows(licenseGrants),
       displacedAt: displacedDevices.displacedAt,
+      deviceCartIds: sql<string[]>`array(
+        select ${carts.id} from ${carts}
+        where ${carts.farmId} = ${sessions.farmId}
+          and ${carts.recordingDeviceId} = ${sessions.deviceId} and not ${carts.deleted}
+      )`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.uid, sessions.uid))
