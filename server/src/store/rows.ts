@@ -46,7 +46,7 @@ export interface Membership {
 }
 
 /** A phone from which the free plan's backup was moved. */
-export interface DisplacedDevice {
+interface DisplacedDevice {
   farmId: string;
   deviceId: string;
   displacedAt: string;
@@ -72,7 +72,7 @@ export interface StoredInvite {
   usedByUid: string | null;
 }
 
-export interface StoredExportKey {
+interface StoredExportKey {
   farmId: string;
   keyHash: string;
   createdAt: string;

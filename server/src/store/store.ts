@@ -19,7 +19,7 @@ export interface Table<Row> {
 
 export type Tables = { [Name in keyof TableRows]: Table<TableRows[Name]> };
 
-export type StampedRecord<Name extends EntityName> = EntityRecords[Name] & { serverUpdatedAt: string };
+type StampedRecord<Name extends EntityName> = EntityRecords[Name] & { serverUpdatedAt: string };
 
 export interface RecordChange {
   entityName: EntityName;
