@@ -1,5 +1,6 @@
 import { activateFarm } from '@/db/repositories/active-farm';
 import { createDeviceCart } from '@/db/repositories/carts';
+import { switchActiveFarm } from '@/db/repositories/farm-moves';
 import { listRecords, updateRecord } from '@/db/repositories/records';
 
 import { DEFAULT_POSITION } from '../../dev/services/fake-location';
@@ -185,15 +186,18 @@ describe('a change of the active farm', () => {
     expect(await cart.listUnloads()).toMatchObject([{ weightLb: 28_000, farmId: 'other-farm' }]);
   });
 
-  test('leaves an unsaved unload in the farm that it was weighed for', async () => {
-    const cart = await startTestCart();
+  test.each([
+    ['other-farm', { sourceFarmId: 'local', includesSettings: true }],
+    ['local', null],
+  ])('saves a pending unload in farm %s when the copied records are %j', async (farmId, recordCopy) => {
+    const cart = await startTestCart({ seed: seedTwoTrucks, preferences: { currentTruckId: 'red' } });
     cart.services.sqlDriver.isDiskFull = true;
     await cart.settleAt(2000);
     cart.services.sqlDriver.isDiskFull = false;
-    await cart.write((scope) => activateFarm(scope, 'other-farm'));
+    await cart.write((scope) => switchActiveFarm(scope, cart.runtime.deviceId, 'other-farm', recordCopy));
     await advanceTime(SETTLE_MS);
 
-    const unloads = await cart.write((scope) => listRecords({ ...scope, farmId: 'local' }, 'transactions'));
-    expect(unloads).toMatchObject([{ weightLb: 28_000 }]);
+    const unloads = await cart.write((scope) => listRecords({ ...scope, farmId }, 'transactions'));
+    expect(unloads).toMatchObject([{ weightLb: 28_000, truckId: 'red' }]);
   });
 });

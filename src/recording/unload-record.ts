@@ -1,3 +1,4 @@
+import { LIST_ID_KEYS, LIST_NAMES } from '@cartload/domain/entities/lists';
 import { EMPTY_TRANSACTION_DETAILS, transactionSchema, type WeightCurve } from '@cartload/domain/entities/transaction';
 
 import type { FarmScope } from '@/db/farm-scope';
@@ -27,7 +28,7 @@ export function isPossibleLoadWeight(weightLb: number): boolean {
 /** Inserts the transaction of unload with its cart's next load number. A repeated call changes nothing. */
 export async function insertUnload(activeScope: FarmScope, unload: Unload): Promise<void> {
   const { id, context, weightLb, isEstimated, measurement } = unload;
-  const scope = await getCartScope(activeScope, context);
+  const scope = await getLoadScope(activeScope, context);
   if (await findRecord(scope, 'transactions', id)) return;
 
   await restoreSelectedListItems(scope, [context.selection]);
@@ -48,13 +49,22 @@ export async function insertUnload(activeScope: FarmScope, unload: Unload): Prom
 
 /** Changes only the coordinates, so an edit made while the fix was pending is kept. */
 export async function attachPosition(activeScope: FarmScope, unload: Unload, { lat, lon }: Position): Promise<void> {
-  const scope = await getCartScope(activeScope, unload.context);
+  const scope = await getLoadScope(activeScope, unload.context);
   if (await findRecord(scope, 'transactions', unload.id)) {
     await updateRecord(scope, 'transactions', unload.id, { lat, lon });
   }
 }
 
-/** The active farm can change before a write. The unload follows its cart, which a sign-in may or may not move. */
-async function getCartScope(activeScope: FarmScope, { cartId, farmId }: LoadContext): Promise<FarmScope> {
-  return (await findRecord(activeScope, 'carts', cartId)) ? activeScope : { ...activeScope, farmId };
+/**
+ * The active farm can change before a write. The unload goes there only if its cart and list items were brought along,
+ * as a first sign-in does.
+ */
+async function getLoadScope(activeScope: FarmScope, { farmId, cartId, selection }: LoadContext): Promise<FarmScope> {
+  const originalScope = { ...activeScope, farmId };
+  if (farmId === activeScope.farmId || !(await findRecord(activeScope, 'carts', cartId))) return originalScope;
+  for (const listName of LIST_NAMES) {
+    const itemId = selection[LIST_ID_KEYS[listName]];
+    if (itemId !== null && !(await findRecord(activeScope, listName, itemId))) return originalScope;
+  }
+  return activeScope;
 }

@@ -1,4 +1,4 @@
-import { act, cleanupAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { DEFAULT_POSITION } from '../../dev/services/fake-location';
@@ -171,7 +171,6 @@ describe('a link that drops during an unload', () => {
 
   test('still asks about the missing weight after a restart', async () => {
     const { services } = await showRecoveryPrompt();
-    await cleanupAsync();
     await renderApp({ services });
 
     expect(screen.getByText(RECOVERY_QUESTION)).toBeOnTheScreen();

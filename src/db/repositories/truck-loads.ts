@@ -7,6 +7,8 @@ import { findRecord, matchLiveRecords, upsertRecord } from './records';
 
 /** Another cart's clock can be this far ahead. A load dated later than that is not on the truck now. */
 const MAX_CLOCK_SKEW_MS = 2 * 60_000;
+/** Longer than a loaded truck waits out rain. Older loads have left it, even if nobody pressed Empty. */
+const MAX_LOAD_AGE_MS = 21 * 24 * 60 * 60_000;
 
 export interface TruckLoad {
   truckId: string;
@@ -19,6 +21,7 @@ export interface TruckLoad {
 
 export async function getTruckLoad(scope: FarmScope, truckId: string): Promise<TruckLoad> {
   const emptiedAt = (await findRecord(scope, 'truckStatuses', truckId))?.emptiedAt ?? OLDEST_TIMESTAMP;
+  const fromMs = Math.max(Date.parse(emptiedAt), Date.now() - MAX_LOAD_AGE_MS);
   const [row] = await scope.db
     .select({ weightLb: sql<number>`total(${transactions.weightLb})`, lastLoadedAt: max(transactions.recordedAt) })
     .from(transactions)
@@ -26,7 +29,7 @@ export async function getTruckLoad(scope: FarmScope, truckId: string): Promise<T
       and(
         matchLiveRecords(scope, transactions),
         eq(transactions.truckId, truckId),
-        gt(transactions.recordedAt, emptiedAt),
+        gt(transactions.recordedAt, new Date(fromMs).toISOString()),
         lte(transactions.recordedAt, new Date(Date.now() + MAX_CLOCK_SKEW_MS).toISOString()),
       ),
     );

@@ -50,6 +50,13 @@ describe('the load', () => {
     expect(getFill().loadedLb).toBe(0);
   });
 
+  test('excludes a load from last season', async () => {
+    const { cart, getFill } = await startCartWithTruck();
+    await cart.write((scope) => insertTransaction(scope, { truckId: 'red', recordedAt: '2025-11-02T18:00:00.000Z' }));
+    await advanceTime(0);
+    expect(getFill().loadedLb).toBe(0);
+  });
+
   test('is emptied even of a load from a clock that is ahead', async () => {
     const { cart, getFill, emptyTruck } = await startCartWithTruck();
     const recordedAt = new Date(Date.now() + MINUTE_MS).toISOString();
