@@ -9,8 +9,8 @@ import { createStyles } from '@/context/theme-context';
 import type { StandIns } from '../services/create-stand-ins';
 import { AccountControls } from './account-controls';
 import { DemoDataControls } from './demo-data-controls';
+import { DesktopSiteLink } from './desktop-site-link';
 import { ProControls } from './pro-controls';
-import { RecordingControls } from './recording-controls';
 import { ScaleControls } from './scale-controls';
 import { TestLoginSheet } from './test-login-sheet';
 
@@ -26,10 +26,10 @@ export function SimulatorPanel({ standIns }: { standIns: StandIns }) {
       {isOpen && (
         <BottomSheet title="Simulator" onClose={() => setIsOpen(false)}>
           <ScaleControls standIns={standIns} />
-          <RecordingControls standIns={standIns} />
           <AccountControls standIns={standIns} />
           <ProControls standIns={standIns} />
           <DemoDataControls onLoaded={() => setIsOpen(false)} />
+          <DesktopSiteLink />
         </BottomSheet>
       )}
       <TestLoginSheet standIns={standIns} />
