@@ -8,13 +8,13 @@ export function DocumentRows() {
     <RowGroup>
       <ItemRow
         title="Landlord statements"
-        caption="Dry bushels and share for each field"
+        caption="Dry bushels and shares"
         icon="handshake-outline"
         onPress={() => router.push('/reports/landlords')}
       />
       <ItemRow
         title="Crop insurance record"
-        caption="Every load by unit, with calibrations"
+        caption="Every load, by unit and field"
         icon="shield-check-outline"
         onPress={() => router.push('/reports/insurance')}
       />

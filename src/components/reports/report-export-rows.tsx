@@ -27,7 +27,7 @@ export function ReportExportRows({ report }: { report: Report }) {
 
   async function buildTaskDataFile() {
     const harvests = await listHarvests(farmData, period.range);
-    const content = createTaskDataZip(harvests, catalog.farm.name, Constants.expoConfig?.version ?? '');
+    const content = await createTaskDataZip(harvests, catalog.farm.name, Constants.expoConfig?.version ?? '');
     return { name: `cartload-taskdata-${period.slug}.zip`, mimeType: 'application/zip', content };
   }
 
@@ -41,7 +41,7 @@ export function ReportExportRows({ report }: { report: Report }) {
     <RowGroup>
       <ExportRow
         title="Export CSV"
-        caption={`${period.label} by crop, field and day`}
+        caption="Totals by crop, field and day"
         icon="file-delimited-outline"
         tone="info"
         buildExport={buildCsvFile}

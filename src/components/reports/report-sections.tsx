@@ -1,6 +1,7 @@
 import { DailyHarvestChart } from '@/components/charts/daily-harvest-chart';
 import { CropCards } from '@/components/totals/crop-cards';
 import { RankedTotals } from '@/components/totals/ranked-totals';
+import { Banner } from '@/components/ui/banner';
 import { Section } from '@/components/ui/section';
 import { TwoColumns } from '@/components/ui/two-columns';
 import { useIsWide } from '@/hooks/use-is-wide';
@@ -51,7 +52,20 @@ export function ReportSections({ report }: { report: Report }) {
             <RankedTotals listName="fields" itemTotals={totals.itemTotals} seasonYear={seasonYear} />
           </Section>
         }
-        second={seasonYear !== undefined && <YieldSection fieldTotals={totals.itemTotals} seasonYear={seasonYear} />}
+        second={
+          seasonYear === undefined ? (
+            <Section title="Yield by field">
+              <Banner
+                tone="info"
+                icon="information-outline"
+                title="Choose Season to see yields"
+                message="A yield needs all of a field’s loads."
+              />
+            </Section>
+          ) : (
+            <YieldSection fieldTotals={totals.itemTotals} seasonYear={seasonYear} />
+          )
+        }
       />
     </>
   );

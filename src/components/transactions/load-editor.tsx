@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { LoadTicketButton } from '@/components/reports/load-ticket-button';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -56,6 +57,7 @@ export function LoadEditor({ load }: { load: Load }) {
         second={
           <>
             <TransactionInputs form={form} storedWeightLb={transaction.weightLb} />
+            <LoadTicketButton load={load} hasUnsavedChanges={hasUnsavedChanges} />
             <Button
               label="Split load"
               icon="call-split"

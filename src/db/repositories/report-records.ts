@@ -30,19 +30,20 @@ export interface ReportRecord extends Pick<Transaction, (typeof REPORTED_KEYS)[n
 }
 
 const LOAD_ID = sql`coalesce(transactions.parent_transaction_id, transactions.id)`;
-const LIVE_RECORDS = sql`transactions AS other WHERE other.farm_id = transactions.farm_id AND NOT other.deleted`;
+const IS_LIVE = sql`other.farm_id = transactions.farm_id AND NOT other.deleted`;
+const FROM_ORIGINAL = sql`FROM transactions AS other WHERE other.id = ${LOAD_ID} AND ${IS_LIVE}`;
+// Without INDEXED BY, SQLite scans the covering time index once for every record.
+const FROM_PARTS = sql`
+  FROM transactions AS other INDEXED BY transactions_by_parent
+  WHERE other.parent_transaction_id = ${LOAD_ID} AND ${IS_LIVE}`;
 
 /** Returns the records that match filter, oldest first. */
 export function listReportRecords(scope: FarmScope, filter: TransactionFilter): Promise<ReportRecord[]> {
   return scope.db
     .select({
       ...pick(getTableColumns(transactions), REPORTED_KEYS),
-      loadWeightLb: sql<number>`
-        (SELECT total(other.weight_lb) FROM ${LIVE_RECORDS} AND other.id = ${LOAD_ID}) +
-        (SELECT total(other.weight_lb) FROM ${LIVE_RECORDS} AND other.parent_transaction_id = ${LOAD_ID})`,
-      scaleWeightLb: sql<
-        number | null
-      >`(SELECT other.measured_weight_lb FROM ${LIVE_RECORDS} AND other.id = ${LOAD_ID})`,
+      loadWeightLb: sql<number>`(SELECT total(weight_lb) ${FROM_ORIGINAL}) + (SELECT total(weight_lb) ${FROM_PARTS})`,
+      scaleWeightLb: sql<number | null>`(SELECT measured_weight_lb ${FROM_ORIGINAL})`,
     })
     .from(transactions)
     .where(matchTransactionFilter(scope, filter))

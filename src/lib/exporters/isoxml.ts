@@ -1,12 +1,12 @@
 // ISO 11783-10 version 4.3 TaskData: one completed task per harvest, with one Time element per load.
-import { compact, uniq } from 'es-toolkit';
-import { strToU8, zipSync } from 'fflate';
+import { compact } from 'es-toolkit';
 import type { Position } from 'geojson';
 
 import { formatHarvestName, listHarvestedCrops, listHarvestedFields, type Harvest } from './harvests';
 import { createIsoElement, formatCoordinate, formatDesignator, formatUniqueDesignators } from './isoxml-elements';
 import { CART_ALLOCATION, CART_DEVICE, listTimeElements } from './isoxml-totals';
 import { serializeXml, type XmlElement } from './xml';
+import { zipTextFile } from './zip';
 
 const OWNER_IDS = { customerId: 'CTR1', farmId: 'FRM1' };
 const ORIGIN_MANAGEMENT_SOFTWARE = 1;
@@ -17,7 +17,7 @@ const LINE_TYPE_INTERIOR = 2;
 const POINT_TYPE_OTHER = 2;
 
 /** Returns a zip archive that contains TASKDATA/TASKDATA.XML. */
-export function createTaskDataZip(harvests: Harvest[], farmName: string, appVersion: string): Uint8Array {
+export function createTaskDataZip(harvests: Harvest[], farmName: string, appVersion: string): Promise<Uint8Array> {
   const attributes = {
     VersionMajor: 4,
     VersionMinor: 3,
@@ -25,30 +25,26 @@ export function createTaskDataZip(harvests: Harvest[], farmName: string, appVers
     ManagementSoftwareVersion: appVersion,
     DataTransferOrigin: ORIGIN_MANAGEMENT_SOFTWARE,
   };
-  const { customerId, farmId } = OWNER_IDS;
-  const children = [
-    createIsoElement('Customer', { id: customerId, lastName: formatDesignator(farmName) }),
-    createIsoElement('Farm', { id: farmId, designator: formatDesignator(farmName), customerId }),
-    CART_DEVICE,
-    ...listHarvestElements(harvests),
-  ];
-  return zipSync({
-    'TASKDATA/TASKDATA.XML': strToU8(serializeXml({ name: 'ISO11783_TaskData', attributes, children })),
-  });
+  const lines = serializeXml({ name: 'ISO11783_TaskData', attributes }, generateElements(harvests, farmName));
+  return zipTextFile('TASKDATA/TASKDATA.XML', lines);
 }
 
-function listHarvestElements(harvests: Harvest[]): XmlElement[] {
+function* generateElements(harvests: Harvest[], farmName: string): Generator<XmlElement> {
+  const { customerId, farmId } = OWNER_IDS;
+  yield createIsoElement('Customer', { id: customerId, lastName: formatDesignator(farmName) });
+  yield createIsoElement('Farm', { id: farmId, designator: formatDesignator(farmName), customerId });
+  yield CART_DEVICE;
+
   const crops = listHarvestedCrops(harvests);
+  for (const [index, designator] of formatUniqueDesignators(crops.map((crop) => crop.name)).entries()) {
+    yield createIsoElement('CropType', { id: `CTP${index + 1}`, designator });
+    yield createIsoElement('Product', { id: `PDT${index + 1}`, designator });
+  }
+
   const fields = listHarvestedFields(harvests);
   const fieldDesignators = formatUniqueDesignators(fields.map((field) => field.name));
-
-  const cropElements = formatUniqueDesignators(crops.map((crop) => crop.name)).flatMap((designator, index) => [
-    createIsoElement('CropType', { id: `CTP${index + 1}`, designator }),
-    createIsoElement('Product', { id: `PDT${index + 1}`, designator }),
-  ]);
-
-  const partfields = fields.map(({ id, areaSquareMeters, boundary }, index) => {
-    const fieldCrops = compact(uniq(harvests.map(({ field, crop }) => field.id === id && crop)));
+  for (const [index, { id, areaSquareMeters, boundary }] of fields.entries()) {
+    const fieldCrops = listHarvestedCrops(harvests.filter(({ field }) => field.id === id));
     const values = {
       ...OWNER_IDS,
       id: `PFD${index + 1}`,
@@ -57,10 +53,10 @@ function listHarvestElements(harvests: Harvest[]): XmlElement[] {
       // A partfield has one crop type, so with several crops only the products of its tasks name them.
       cropTypeId: fieldCrops.length === 1 ? `CTP${crops.indexOf(fieldCrops[0]!) + 1}` : undefined,
     };
-    return createIsoElement('Partfield', values, boundary?.coordinates.map(createPolygon));
-  });
+    yield createIsoElement('Partfield', values, boundary?.coordinates.map(createPolygon));
+  }
 
-  const tasks = harvests.map((harvest, index) => {
+  for (const [index, harvest] of harvests.entries()) {
     const { field, crop } = harvest;
     const values = {
       ...OWNER_IDS,
@@ -70,10 +66,8 @@ function listHarvestElements(harvests: Harvest[]): XmlElement[] {
       status: TASK_STATUS_COMPLETED,
     };
     const product = crop && createIsoElement('ProductAllocation', { productId: `PDT${crops.indexOf(crop) + 1}` });
-    return createIsoElement('Task', values, compact([CART_ALLOCATION, product, ...listTimeElements(harvest)]));
-  });
-
-  return [...cropElements, ...partfields, ...tasks];
+    yield createIsoElement('Task', values, compact([CART_ALLOCATION, product, ...listTimeElements(harvest)]));
+  }
 }
 
 function createPolygon(rings: Position[][]): XmlElement {

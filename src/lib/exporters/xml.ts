@@ -10,9 +10,16 @@ export interface XmlElement {
 /** XML 1.0 cannot represent these characters, even as character references. */
 const FORBIDDEN_CHARACTER_PATTERN = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uFFFE\uFFFF]/g;
 
-export function serializeXml(root: XmlElement): string {
+/** Yields a document in pieces, one for each of children, so that only one child's DOM is in memory at a time. */
+export function* serializeXml(root: Omit<XmlElement, 'children'>, children: Iterable<XmlElement>): Generator<string> {
   const document = new DOMImplementation().createDocument(null, '');
-  return `<?xml version="1.0" encoding="UTF-8"?>\n${new XMLSerializer().serializeToString(createElement(document, root))}`;
+  const serializeElement = (element: XmlElement) =>
+    new XMLSerializer().serializeToString(createElement(document, element));
+
+  yield '<?xml version="1.0" encoding="UTF-8"?>';
+  yield serializeElement(root).replace(/\/>$/, '>');
+  for (const child of children) yield serializeElement(child);
+  yield `</${root.name}>`;
 }
 
 function createElement(document: Document, { name, attributes, children = [] }: XmlElement): Element {
