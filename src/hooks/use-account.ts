@@ -7,21 +7,10 @@ import { useStore } from 'zustand';
 import { useConfirmation } from '@/context/confirmation-context';
 import { useRuntime } from '@/context/runtime-context';
 import { useToast } from '@/context/toast-context';
-import { getApiErrorCode } from '@/sync/api-error';
+import { describeRequestFailure } from '@/sync/describe-request-failure';
 
 export function useAccount(): Account | null {
   return useStore(useRuntime().session, (state) => state.account);
-}
-
-function describeFailure(error: unknown): string {
-  switch (getApiErrorCode(error)) {
-    case 'unreachable':
-      return 'Cartload couldn’t reach its server. Check your connection and try again.';
-    case 'membersRemain':
-      return 'Remove the other members on the Team screen first.';
-    default:
-      return 'That didn’t work. Try again in a moment.';
-  }
 }
 
 /** A failure is shown to the user in a toast. */
@@ -30,7 +19,7 @@ function useAccountMutation(mutationFn: () => Promise<void>, onSuccess?: () => v
   return useMutation({
     mutationFn,
     onSuccess,
-    onError: (error) => showToast({ message: describeFailure(error), isError: true }),
+    onError: (error) => showToast({ message: describeRequestFailure(error), isError: true }),
   });
 }
 

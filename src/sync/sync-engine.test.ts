@@ -6,6 +6,7 @@ import {
   recordRequestPaths,
   startDevice,
   startSignedInDevice,
+  stopDevices,
 } from '../../tests/support/sync';
 import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { getBackupState } from './backup-summary';
@@ -34,7 +35,7 @@ function recordRequestTimes(interceptor) {
 }
 
 test('a device without an account makes no requests', async () => {
-  device.services.network.setOnline(false);
+  await stopDevices();
   const services = createNodeServices();
   const paths = recordRequestPaths(services);
   const localDevice = await startDevice(services);

@@ -56,9 +56,11 @@ async function copyRecords({ driver, farmId }: FarmScope, { sourceFarmId, includ
 
   for (const entityName of ENTITY_NAMES) {
     const { tableName, columnNames } = TABLE_LAYOUTS[entityName];
+    // Records are pushed and restored in rowid order, and in recording order each batch touches few index pages.
     const selectSql = `SELECT ${columnNames.map((name) => changedValues[name] ?? name).join(', ')}, 'pending'
       FROM (SELECT ? AS target_farm_id, ? AS setting_ids), ${tableName}
-      WHERE farm_id = ? AND updated_at > ? ${includesSettings ? '' : `AND NOT ${isSetting}`}`;
+      WHERE farm_id = ? AND updated_at > ? ${includesSettings ? '' : `AND NOT ${isSetting}`}
+      ORDER BY ${tableName}.rowid`;
     const params = [farmId, JSON.stringify(settingIds), sourceFarmId, OLDEST_TIMESTAMP];
     await driver.executeQuery(buildMergeSql(entityName, selectSql), params);
   }
