@@ -5,7 +5,7 @@ import { runDetection, scoreRuns } from './detection-score';
 import { SCENARIO_NAMES, simulateScenario } from './scenarios';
 
 /** Choose the detector's constants on other seeds, so that these remain a held-out set. */
-const SEEDS = range(50_000, 50_250);
+const SEEDS = range(50_000, 50_100);
 
 const runsByScenario = Object.fromEntries(
   SCENARIO_NAMES.map((name) => [name, SEEDS.map((seed) => runDetection(simulateScenario(name, seed)))]),

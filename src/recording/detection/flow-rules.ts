@@ -9,7 +9,8 @@ const DECLINE_RULES = [
   { seconds: 8, minFlowLbPerSecond: 330, maxResidualLb: 80 },
   // An ordinary auger, on rough ground.
   { seconds: 14, minFlowLbPerSecond: 300, maxResidualLb: 250 },
-  // A slow auger, at walking pace.
+  // Slow augers, at walking pace.
+  { seconds: 10, minFlowLbPerSecond: 220, maxResidualLb: 90 },
   { seconds: 14, minFlowLbPerSecond: 140, maxResidualLb: 80 },
   { seconds: 24, minFlowLbPerSecond: 65, maxResidualLb: 120 },
   // Any auger, at field speed: no ground produces a drop of 5,000 to 10,000 lb over these durations.

@@ -1,14 +1,7 @@
 // A level is the cart's weight while no grain moves. These functions measure the levels on each side of an unload.
 import { maxBy, windowed } from 'es-toolkit';
 
-import {
-  calculateMeanLb,
-  calculateMedianLb,
-  calculateRangeLb,
-  fitLine,
-  fitRampStart,
-  type WeightPoint,
-} from './statistics';
+import { calculateMedianLb, calculateRangeLb, fitLine, fitRampStart, type WeightPoint } from './statistics';
 
 export interface Level extends WeightPoint {
   /** `parked` is at rest without being stable: the auger vibrates, or the last digit alternates. */
@@ -37,6 +30,9 @@ export const MIN_FLOW_LB_PER_SECOND = 30;
 const MIN_FILL_LB_PER_SECOND = 110;
 /** Ground does not sustain the rise of a fill for this long. */
 const FILL_SECONDS = 30;
+/** No combine adds this weight within this duration. */
+const MIN_SPIKE_LB = 5000;
+const MAX_SPIKE_SECONDS = 4;
 
 /** The median ignores the first or last second of a flow. */
 function calculateLevel(points: WeightPoint[], kind: Level['kind']): Level {
@@ -74,7 +70,17 @@ function findRampStartIndex(points: WeightPoint[]): number {
   return index;
 }
 
-function measureLevelBeforeRamp(points: WeightPoint[], transitionSeconds: number): Level {
+/** A run of corrupt samples passes the outlier filter, and would be taken for the top of the ramp. */
+function isSpike({ weightLb }: WeightPoint, index: number, points: WeightPoint[]): boolean {
+  const sides = [
+    points.slice(0, index).slice(-MAX_SPIKE_SECONDS),
+    points.slice(index + 1, index + 1 + MAX_SPIKE_SECONDS),
+  ];
+  return sides.every((side) => side.some((neighbor) => weightLb - neighbor.weightLb > MIN_SPIKE_LB));
+}
+
+function measureLevelBeforeRamp(allPoints: WeightPoint[], transitionSeconds: number): Level {
+  const points = allPoints.filter((point, index) => !isSpike(point, index, allPoints));
   const rampIndex = findRampStartIndex(points);
   const nearbyPoints = takePointsUntil(points, rampIndex, LONG_LEVEL_SECONDS);
   const parkedWindow = windowed(nearbyPoints, LEVEL_SECONDS).findLast(isParked);
@@ -87,7 +93,7 @@ function measureLevelBeforeRamp(points: WeightPoint[], transitionSeconds: number
   }
 
   const level = calculateLevel(takePointsUntil(points, rampIndex - transitionSeconds, LONG_LEVEL_SECONDS), 'moving');
-  return { ...level, weightLb: Math.round((level.weightLb + calculateMeanLb(shortLevelPoints)) / 2) };
+  return { ...level, weightLb: Math.round((level.weightLb + calculateMedianLb(shortLevelPoints)) / 2) };
 }
 
 /** Negating both axes turns a ramp followed by a level into a level followed by a ramp. */

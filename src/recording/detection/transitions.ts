@@ -24,8 +24,8 @@ export interface Transition {
   unload?: { start: Level; end: Level };
 }
 
-/** The largest error of each kind of level. A drop must exceed the sum for its two ends. */
-const LEVEL_ERRORS_LB: Record<Level['kind'], number> = { stable: 0, parked: 250, moving: 1750 };
+/** The smallest drop that cannot be the error of a level of each kind. */
+const MIN_DROPS_LB: Record<Level['kind'], number> = { stable: 0, parked: 500, moving: 2000 };
 /** A level measured at walking pace is this accurate, so a larger change is grain. */
 const MIN_LEVEL_CHANGE_LB = 500;
 /** The median over this duration ignores bounce, and the start of a decline that is not yet confirmed. */
@@ -57,9 +57,7 @@ function findStartLevel(baseline: Level | null, averages: WeightPoint[]): Level 
 }
 
 function isRecordable(start: Level, end: Level, thresholdLb: number): boolean {
-  return (
-    start.weightLb - end.weightLb >= Math.max(thresholdLb, LEVEL_ERRORS_LB[start.kind] + LEVEL_ERRORS_LB[end.kind])
-  );
+  return start.weightLb - end.weightLb >= Math.max(thresholdLb, MIN_DROPS_LB[start.kind], MIN_DROPS_LB[end.kind]);
 }
 
 /** Returns the start of a drop to stableLb that was too short to be confirmed as a decline, if there was one. */
@@ -125,7 +123,7 @@ function handleIdleAverage(baseline: Level | null, history: WeightHistory): Dete
     const start = findStartLevel(baseline, averages);
     if (
       start.weightLb - history.recentSamples.at(-1)!.weightLb >=
-      Math.max(MIN_LEVEL_CHANGE_LB, LEVEL_ERRORS_LB[start.kind])
+      Math.max(MIN_LEVEL_CHANGE_LB, MIN_DROPS_LB[start.kind])
     ) {
       return { phase: 'unloading', baseline: start };
     }
@@ -136,12 +134,13 @@ function handleIdleAverage(baseline: Level | null, history: WeightHistory): Dete
 function handleUnloadingAverage(start: Level, averages: WeightPoint[], thresholdLb: number): Transition {
   const points = getPointsSince(averages, start);
   const dropLb = start.weightLb - points.at(-1)!.weightLb;
-  const hasWeightReturned = dropLb <= 0;
+  const hasMedianDropped = start.weightLb - calculateRecentMedianLb(averages) > MIN_MEDIAN_CHANGE_LB;
+  const hasWeightReturned = dropLb <= 0 && !hasMedianDropped;
   const hasLevelHeld = points.length >= HOLD_SECONDS && hasFlowStopped(points, dropLb / points.length);
   if (!hasWeightReturned && !hasLevelHeld) return { state: { phase: 'unloading', baseline: start } };
 
   const end = measureEndLevel(points);
-  const isTransient = end.kind === 'moving' && hasWeightReturned;
+  const isTransient = end.kind === 'moving' && !hasMedianDropped;
   if (isTransient || !isRecordable(start, end, thresholdLb)) {
     return { state: { phase: 'idle', baseline: start.kind === 'stable' ? start : null } };
   }
