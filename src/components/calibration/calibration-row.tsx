@@ -1,8 +1,10 @@
 import type { CalibrationRecord } from '@cartload/domain/entities/cart';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ItemRow } from '@/components/ui/item-row';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 import { findById } from '@/db/repositories/catalog';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useMassUnit } from '@/hooks/use-preferences';
@@ -34,12 +36,12 @@ export function CalibrationRow({ record, trailing }: { record: CalibrationRecord
 
   return (
     <ItemRow {...describeResult(record)} caption={caption} trailing={trailing}>
-      <Text variant="caption">
-        {joinCaption(
-          `Cart ${formatWeight(record.cartWeightLb, unit)}`,
-          `${referenceLabel} ${formatWeight(record.referenceWeightLb, unit)}`,
-        )}
-      </Text>
+      <View style={styles.weights}>
+        <Text variant="caption">{`Cart ${formatWeight(record.cartWeightLb, unit)}`}</Text>
+        <Text variant="caption">{`${referenceLabel} ${formatWeight(record.referenceWeightLb, unit)}`}</Text>
+      </View>
     </ItemRow>
   );
 }
+
+const styles = StyleSheet.create({ weights: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md } });

@@ -14,6 +14,7 @@ import { endCurrentAttempt, saveAttemptReadings } from '@/lib/calibration/known-
 import { measureChange, type ReadingPair } from '@/lib/calibration/readings';
 
 import { FactorPreview } from './factor-preview';
+import { ManualModeControls } from './manual-mode-controls';
 import { ReadingSteps, type ReadingProcedure } from './reading-steps';
 import { RelativeWeight } from './relative-weight';
 import { ScaleCard } from './scale-card';
@@ -57,25 +58,21 @@ export function KnownWeightScreen({ cart }: { cart: Cart }) {
     <>
       <ScaleCard>
         <RelativeWeight label="Gross weight" zeroRawLb={0} />
+        {cart.unloadMode === 'manual' && <ManualModeControls />}
       </ScaleCard>
       <TestWeightBanner />
     </>
   );
   const steps = (
-    <>
-      <ReadingSteps procedure={PROCEDURE} readings={readings} onChange={saving.mutate} onReset={resetting.mutate} />
+    <ReadingSteps procedure={PROCEDURE} readings={readings} onChange={saving.mutate} onReset={resetting.mutate}>
       <StepCard stepNumber={3} title="Enter what it really weighs" isCurrent={measurement !== null}>
-        <FormInput
-          {...form.inputProps}
-          label="Known weight"
-          hint="You can leave and come back. The readings are kept."
-        />
+        <FormInput {...form.inputProps} label="Known weight" hint="The readings are kept if you come back later." />
         {form.newFactor !== null && (
           <FactorPreview oldFactor={cart.calibrationFactor} newFactor={form.newFactor} warning={warning} />
         )}
         <Button label="Save factor" isBusy={form.isSaving} onPress={form.submitForm} />
       </StepCard>
-    </>
+    </ReadingSteps>
   );
 
   return (

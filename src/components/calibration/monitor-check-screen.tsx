@@ -79,13 +79,12 @@ export function MonitorCheckScreen() {
     </>
   );
   const steps = (
-    <>
-      <ReadingSteps
-        procedure={PROCEDURE}
-        readings={readings}
-        onChange={saving.mutate}
-        onReset={() => saving.mutate(null)}
-      />
+    <ReadingSteps
+      procedure={PROCEDURE}
+      readings={readings}
+      onChange={saving.mutate}
+      onReset={() => saving.mutate(null)}
+    >
       <StepCard stepNumber={3} title="Compare with the monitor" isCurrent={measurement !== null}>
         <FormInput
           {...form.inputProps}
@@ -103,7 +102,7 @@ export function MonitorCheckScreen() {
         />
         <Button label="Save to log" isBusy={form.isSaving} onPress={form.submitForm} />
       </StepCard>
-    </>
+    </ReadingSteps>
   );
 
   return (

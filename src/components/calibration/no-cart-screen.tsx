@@ -9,7 +9,7 @@ export function NoCartScreen() {
       <EmptyView
         icon="scale"
         tone="neutral"
-        title="This device doesn’t record for a cart"
+        title="No cart on this device"
         message="Calibrate on the phone or tablet that records the cart’s unloads, or connect this one to record."
         action={{ label: 'Connect a scale', onPress: () => router.push('/scale') }}
       />

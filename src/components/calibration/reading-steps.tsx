@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -7,7 +9,7 @@ import { useReadingProblem } from '@/hooks/use-calibration';
 import { useMassUnit } from '@/hooks/use-preferences';
 import { useRecordingSetup } from '@/hooks/use-recorder';
 import { calculateChangeLb, findReadingProblem, type Reading, type ReadingPair } from '@/lib/calibration/readings';
-import { formatDayAndTime } from '@/lib/format-date';
+import { formatDay, formatTime } from '@/lib/format-date';
 import { formatWeight } from '@/lib/format-number';
 import { joinCaption } from '@/lib/format-text';
 
@@ -32,10 +34,12 @@ interface ReadingStepsProps {
   readings: ReadingPair | null;
   onChange(readings: ReadingPair): void;
   onReset(): void;
+  /** The steps that use the readings. */
+  children: ReactNode;
 }
 
 /** Steps 1 and 2 of a procedure that weighs the cart before and after a change. */
-export function ReadingSteps({ procedure, readings, onChange, onReset }: ReadingStepsProps) {
+export function ReadingSteps({ procedure, readings, onChange, onReset, children }: ReadingStepsProps) {
   const { firstStep, secondStep } = procedure;
   const unit = useMassUnit();
   const showToast = useToast();
@@ -59,12 +63,13 @@ export function ReadingSteps({ procedure, readings, onChange, onReset }: Reading
   }
 
   function describeReading({ rawLb, timeMs }: Reading): string {
-    return joinCaption(formatWeight(rawLb * calibrationFactor, unit), formatDayAndTime(timeMs));
+    return joinCaption(formatWeight(rawLb * calibrationFactor, unit), formatTime(timeMs));
   }
 
   function describeChange(before: Reading, after: Reading): string {
     const changeLb = calculateChangeLb(before.rawLb, after.rawLb, calibrationFactor);
-    return `${formatWeight(Math.abs(changeLb), unit)} ${changeLb > 0 ? 'added' : 'removed'}`;
+    const direction = changeLb > 0 ? 'added' : 'removed';
+    return joinCaption(`${formatWeight(Math.abs(changeLb), unit)} ${direction}`, formatDay(after.timeMs));
   }
 
   if (readingProblem) {
@@ -97,6 +102,7 @@ export function ReadingSteps({ procedure, readings, onChange, onReset }: Reading
         <Text color="foregroundMuted">{secondStep.instruction}</Text>
         <CaptureButton label={secondStep.buttonLabel} onCapture={saveSecondReading} />
       </StepCard>
+      {children}
     </>
   );
 }

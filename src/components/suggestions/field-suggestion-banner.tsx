@@ -28,7 +28,7 @@ export function FieldSuggestionBanner() {
           tone="info"
           icon="map-marker-radius"
           title={`Harvesting ${field.name}?`}
-          message="The cart took on grain inside this field’s boundary."
+          message="The cart was filled inside its boundary."
         >
           <Grid columnCount={2}>
             <Button

@@ -36,7 +36,7 @@ export function listLoadsFrom(
 
 /** Returns the latest maxCount among the cart's loads and the typed loads, which have no cart. Latest first. */
 export async function listTicketLoads(scope: FarmScope, cartId: string, maxCount: number): Promise<TicketLoad[]> {
-  const { farmId, deleted, loadNumber, recordedAt, parentTransactionId, truckId } = transactions;
+  const { farmId, deleted, loadNumber, recordedAt, parentTransactionId } = transactions;
   // With an equality on deleted, SQLite would scan every cart's loads in transactions_by_time.
   const listLatest = (ownerCartId: string | null, order: SQL) =>
     scope.db
@@ -50,8 +50,9 @@ export async function listTicketLoads(scope: FarmScope, cartId: string, maxCount
   const loads = orderBy([...cartLoads, ...typedLoads], ['recordedAt'], ['desc']).slice(0, maxCount);
 
   const loadIds = loads.map((load) => load.id);
+  // Selecting only the two columns that are used would make SQLite scan that covering index too.
   const parts = await scope.db
-    .select({ parentTransactionId, truckId })
+    .select()
     .from(transactions)
     .where(and(eq(farmId, scope.farmId), inArray(parentTransactionId, loadIds), not(deleted)));
   return loads.map((load) => ({
