@@ -18,11 +18,6 @@ export default function UpgradeScreen() {
         first={
           <>
             <PlanHero />
-            <PlanComparison />
-          </>
-        }
-        second={
-          <>
             {isMember && (
               <Banner
                 tone="info"
@@ -32,6 +27,11 @@ export default function UpgradeScreen() {
               />
             )}
             {!isMember && (canPurchase ? <StoreOffers /> : <PurchaseOptions />)}
+          </>
+        }
+        second={
+          <>
+            <PlanComparison />
             <SubscriptionRows />
           </>
         }

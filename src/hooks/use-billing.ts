@@ -22,7 +22,9 @@ export function useEntitlement(): Entitlement {
 }
 
 export function usePlanOffers() {
-  return useQuery({ queryKey: ['planOffers'], queryFn: useRuntime().billing.listOffers });
+  const { billing } = useRuntime();
+  const { licenseCount } = useEntitlement();
+  return useQuery({ queryKey: ['planOffers', licenseCount], queryFn: billing.listOffers });
 }
 
 /** A failure that concerns money stays on the screen until it is read. */

@@ -1,5 +1,6 @@
 import { joinTeamRequestSchema } from '@cartload/domain/api/team';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -20,15 +21,12 @@ export function useJoinTeamForm() {
   });
   const closeForm = useFormExit(formState.isDirty);
 
-  const submitForm = handleSubmit(async ({ code, shouldMoveRecords }) => {
-    try {
-      await accountActions.joinTeam(code, { shouldMoveRecords });
-      showToast({ message: 'You joined the team.' });
-      closeForm();
-    } catch (error) {
-      setError('code', { message: describeRequestFailure(error) });
-    }
+  const join = useMutation({
+    mutationFn: ({ code, ...options }: z.infer<typeof formSchema>) => accountActions.joinTeam(code, options),
+    onSuccess: () => showToast({ message: 'You joined the team.' }),
+    onError: (error) => setError('code', { message: describeRequestFailure(error) }),
   });
+  const submitForm = handleSubmit((values) => join.mutate(values, { onSuccess: closeForm }));
 
-  return { control, isJoining: formState.isSubmitting, submitForm: () => void submitForm() };
+  return { control, isJoining: join.isPending, submitForm: () => void submitForm() };
 }

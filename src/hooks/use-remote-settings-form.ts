@@ -41,7 +41,7 @@ export function useRemoteSettingsForm(cart: LiveCart) {
   const closeForm = useFormExit(isDirty);
 
   function handleSuccess() {
-    showToast({ message: `Sent to ${cart.name}.` });
+    showToast({ message: 'Sent. The cart applies it on its next sync.' });
     closeForm();
   }
 

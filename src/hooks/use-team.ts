@@ -16,12 +16,10 @@ const TEAM_INTERVAL_MS = 10_000;
 
 export function useTeam() {
   const { canUseTeam } = useCapabilities();
-  const { api } = useRuntime();
-  const screenApi = useApi();
+  const api = useApi();
   return useQuery({
     queryKey: [TEAM_QUERY_KEY, canUseTeam],
-    // Without the plan a 403 is the expected answer unless members remain, so it must not open Upgrade.
-    queryFn: () => (canUseTeam ? screenApi : api).callRoute('getTeam', {}),
+    queryFn: () => api.callRoute('getTeam', {}),
     refetchInterval: canUseTeam && TEAM_INTERVAL_MS,
     subscribed: useIsFocused(),
   });

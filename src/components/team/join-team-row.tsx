@@ -10,7 +10,7 @@ export function JoinTeamRow() {
         icon="ticket-confirmation"
         tone="info"
         title="Join a team"
-        caption="Have an invite code? Joining is free."
+        caption="Free with an invite code"
         onPress={() => router.push('/team/join')}
       />
     </RowGroup>

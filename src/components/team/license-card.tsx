@@ -42,7 +42,12 @@ export function LicenseCard({ team: { licenseCount, members }, isOwner }: { team
         />
       )}
       {isOwner && unusedCount === 0 && (
-        <Button label="Add licenses" icon="plus" variant="heroPrimary" onPress={() => router.push('/upgrade')} />
+        <Button
+          label="Add licenses"
+          icon="plus"
+          variant="heroPrimary"
+          onPress={() => router.push(`/upgrade?minLicenseCount=${licenseCount + 1}`)}
+        />
       )}
       {invite.data && <InviteSheet invite={invite.data} onClose={invite.reset} />}
     </HeroCard>

@@ -92,7 +92,7 @@ export function LiveCartCard({ cart, serverClockOffsetMs, onPress }: LiveCartCar
 const useStyles = createStyles(({ colors }) => ({
   touchTarget: { flexGrow: 1, borderRadius: radii.card },
   card: { flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.md },
-  unloading: { borderColor: colors.grain, boxShadow: `0 0 0 1px ${colors.grain}` },
+  unloading: { borderColor: colors.grain, boxShadow: `inset 0 0 0 1px ${colors.grain}` },
   offline: { backgroundColor: colors.background, borderColor: colors.foregroundMuted, borderStyle: 'dashed' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },

@@ -39,7 +39,7 @@ export function LiveCartGrid() {
               <EmptyView
                 icon="scale"
                 title="No carts yet"
-                message="A cart appears here once a phone or tablet on the team connects to its scale."
+                message="A cart appears here once a team device connects to its scale."
               />
             ) : (
               <Grid columnCount={getColumnCount(carts.length)} gap={spacing.md}>

@@ -7,7 +7,6 @@ import { UNLOAD_MODE_OPTIONS } from '@/components/settings/recording-rows';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { useRemoteSettingsForm } from '@/hooks/use-remote-settings-form';
 import { describeSettings } from '@/sync/team/describe-settings';
 
@@ -18,6 +17,7 @@ export function RemoteSettingsForm({ cart, serverClockOffsetMs }: { cart: LiveCa
   return (
     <Screen
       title="Remote settings"
+      subtitle="Applied on the next sync, between unloads"
       isNarrow
       footer={<Button label="Send to cart" isDisabled={!isDirty} isBusy={isSending} onPress={submitForm} />}
     >
@@ -50,9 +50,6 @@ export function RemoteSettingsForm({ cart, serverClockOffsetMs }: { cart: LiveCa
         isNumeric
         selectTextOnFocus
       />
-      <Text variant="caption" isCentered>
-        The cart applies a change on its next sync, but never during an unload.
-      </Text>
     </Screen>
   );
 }

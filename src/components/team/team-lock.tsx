@@ -22,27 +22,23 @@ export function TeamLock() {
       <HeroCard>
         <HeroHeading
           icon="lock"
-          title={`Team requires ${MIN_TEAM_LICENSE_COUNT} Pro licenses`}
+          title={`Team requires ${MIN_TEAM_LICENSE_COUNT} licenses`}
           caption={
-            tier === 'pro' ? `Your plan has ${formatCount(licenseCount, 'license')}.` : 'You are on the free plan.'
+            tier === 'pro' ? `Your Pro plan has ${formatCount(licenseCount, 'license')}.` : 'You are on the free plan.'
           }
         />
-        <Button label="See plans" variant="heroPrimary" onPress={() => router.push('/upgrade')} />
+        <Button
+          label="See plans"
+          variant="heroPrimary"
+          onPress={() => router.push(`/upgrade?minLicenseCount=${MIN_TEAM_LICENSE_COUNT}`)}
+        />
       </HeroCard>
       <JoinTeamRow />
       {isSignedIn && <RemainingMembers />}
       <Section title="What a team gets">
         <RowGroup>
-          <ItemRow
-            icon="access-point"
-            title="Live carts"
-            caption="Every cart’s weight, field and truck, from anywhere"
-          />
-          <ItemRow
-            icon="tune-vertical"
-            title="Remote settings"
-            caption="Change a cart’s setup without calling the cab"
-          />
+          <ItemRow icon="access-point" title="Live carts" caption="Every cart’s weight, from anywhere" />
+          <ItemRow icon="tune-vertical" title="Remote settings" caption="Set up a cart without calling the cab" />
           <ItemRow icon="account-group" title="Shared records" caption="The whole crew adds to the same harvest" />
         </RowGroup>
       </Section>

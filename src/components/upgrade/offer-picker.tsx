@@ -1,5 +1,5 @@
 import { MIN_TEAM_LICENSE_COUNT } from '@cartload/domain/plans';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/context/runtime-context';
 import { useAccount } from '@/hooks/use-account';
 import { useEntitlement, usePurchase } from '@/hooks/use-billing';
+import { formatCount } from '@/lib/format-number';
 import type { PlanOffer } from '@/sync/billing/billing-service';
 
 import { OfferOption } from './offer-option';
@@ -34,9 +35,13 @@ export function OfferPicker({ offers }: { offers: PlanOffer[] }) {
   const entitlement = useEntitlement();
   const purchase = usePurchase();
   const [chosenPlanId, setChosenPlanId] = useState<string | null>(null);
-  const currentOffer = offers.find(({ licenseCount }) => licenseCount === entitlement.licenseCount);
-  const selectedOffer = offers.find(({ planId }) => planId === chosenPlanId) ?? currentOffer ?? offers[0]!;
+  const { minLicenseCount } = useLocalSearchParams<{ minLicenseCount?: string }>();
+
+  const currentOffer = offers.find((offer) => offer.isSubscribed && offer.licenseCount <= entitlement.licenseCount);
+  const suggestedOffer = offers.find(({ licenseCount }) => licenseCount >= Number(minLicenseCount)) ?? currentOffer;
+  const selectedOffer = offers.find(({ planId }) => planId === chosenPlanId) ?? suggestedOffer ?? offers[0]!;
   const isCurrentPlan = selectedOffer === currentOffer;
+  const otherLicenseCount = entitlement.licenseCount - (currentOffer?.licenseCount ?? 0);
 
   return (
     <>
@@ -57,6 +62,14 @@ export function OfferPicker({ offers }: { offers: PlanOffer[] }) {
           </Grid>
         </View>
       </Section>
+      {otherLicenseCount > 0 && (
+        <Banner
+          tone="info"
+          icon="information"
+          title={`Your farm has ${formatCount(otherLicenseCount, 'license')} bought elsewhere`}
+          message="A subscription with this Apple Account adds to that number."
+        />
+      )}
       {pendingStep && <Banner tone="info" icon="timer-sand" {...PENDING_STEP_TEXTS[pendingStep]} />}
       {isSignedIn ? (
         <Button

@@ -11,7 +11,7 @@ const PLAN_NAMES = ['Free', 'Pro', 'Team'] as const;
 
 /** Each plan includes everything in the plans before it. */
 const FEATURES: { label: string; firstPlanName: (typeof PLAN_NAMES)[number] }[] = [
-  { label: 'Automatic unload records', firstPlanName: 'Free' },
+  { label: 'Automatic recording', firstPlanName: 'Free' },
   { label: 'Totals and CSV export', firstPlanName: 'Free' },
   { label: 'Backup of one device', firstPlanName: 'Free' },
   { label: 'View on a computer', firstPlanName: 'Free' },
@@ -75,7 +75,7 @@ export function PlanComparison() {
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: 0, paddingTop: spacing.xs },
   row: {
-    minHeight: 42,
+    minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: spacing.xs,

@@ -37,7 +37,7 @@ export function SubscriptionRows() {
           icon="credit-card-outline"
           tone="neutral"
           title="Manage subscription"
-          caption="Change or cancel in the App Store"
+          caption="Change or cancel it"
           onPress={() => management.mutate()}
         />
       )}

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { addTeamMember, setLicenseCount, signInClient } from '../../../dev/server/injected-client';
-import { createConnectedServices, createTestEmail, dropRequest, interceptRequests } from '../../../tests/support/sync';
+import { createTestEmail, dropRequest, interceptRequests } from '../../../tests/support/sync';
 import { enableFakeClock, setUpSyncFixture } from '../../../tests/support/sync-fixture';
-import { grantLicenses } from '../../../tests/support/sync-server';
-import { advanceTime, startSignedInApp } from '../../../tests/support/team';
+import { advanceTime, createTrackedServices, startSignedInApp } from '../../../tests/support/team';
 
 const TEAM_PLAN_ID = 'cartload.pro.yearly.3';
 const fixture = setUpSyncFixture();
@@ -12,7 +11,7 @@ let services, store, runtime;
 
 beforeEach(async () => {
   enableFakeClock();
-  services = createConnectedServices(fixture.app);
+  services = createTrackedServices(fixture.app);
   store = services.storeBilling;
   runtime = await startSignedInApp(services, fixture.email);
   await advanceTime(1000);

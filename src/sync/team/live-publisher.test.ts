@@ -3,7 +3,7 @@ import { insertField, insertTruck } from '../../../tests/support/records';
 import { pairTestScale } from '../../../tests/support/scale';
 import { interceptRequests, recordRequestPaths } from '../../../tests/support/sync';
 import { setUpSyncFixture } from '../../../tests/support/sync-fixture';
-import { advanceTime, startTeamCart } from '../../../tests/support/team';
+import { advanceTime, startTeamCart, waitForResponses } from '../../../tests/support/team';
 
 const fixture = setUpSyncFixture();
 
@@ -18,7 +18,7 @@ async function deliverSamplesWithoutTimers({ recorder }, sampleCount) {
   for (let index = 0; index < sampleCount; index += 1) {
     jest.setSystemTime(Date.now() + 1000);
     recorder.handleEvent({ ...recorder.state.getState().lastSample, type: 'weight', timeMs: Date.now() });
-    for (let turn = 0; turn < 10; turn += 1) await new Promise(setImmediate);
+    await waitForResponses();
   }
 }
 
@@ -59,7 +59,7 @@ test('replaces an unanswered report after 10 s while timers are paused', async (
   expect(signals.map((signal) => signal.aborted)).toEqual([true, false]);
 });
 
-test('waits 10 s after a refused report', async () => {
+test('waits 10 s after a report that is refused for the plan', async () => {
   const { owner, services } = await startTeamCart(fixture);
   await setLicenseCount(owner, 2);
   await advanceTime(4000);

@@ -7,11 +7,11 @@ import type { LiveState } from '@/recording/live-state';
 import type { Recorder } from '@/recording/recorder';
 
 import type { ApiClient } from '../api-client';
-import { getApiErrorCode } from '../api-error';
+import { getApiErrorCode, isPlanRequiredError } from '../api-error';
 import type { SessionState } from '../session-state';
 import type { SyncEngine } from '../sync-engine';
 
-/** How long a report that is unanswered or refused holds back the next one. */
+/** How long a report that is unanswered, or refused for the plan or the device's access, holds back the next one. */
 const RETRY_DELAY_MS = 10_000;
 
 interface PublisherDependencies {
@@ -47,7 +47,8 @@ export function startLivePublisher({ recorder, session, api, sync }: PublisherDe
         signal: request.controller.signal,
       });
     } catch (error) {
-      if (getApiErrorCode(error) !== 'unreachable') return;
+      // Other failures end sooner, such as the one before a new cart has been pushed.
+      if (isPlanRequiredError(error) || getApiErrorCode(error) === 'accessEnded') return;
     }
     if (blockingRequest === request) blockingRequest = null;
   }
