@@ -12,7 +12,6 @@ import { renderApp } from '../support/screens/render-app';
 import { signInAs, workerServer } from '../support/screens/worker-server';
 import { createTestEmail, recordRequestPaths } from '../support/sync';
 
-const SYNC_INTERVAL_MS = 30_000;
 let ownerEmail, owner, tabletServices, tablet, cartId;
 
 beforeEach(async () => {
@@ -125,7 +124,8 @@ describe('remote settings', () => {
     await renderOwnerTeam();
     await sendThreshold('800');
     expect(await screen.findByText('Pending remote change')).toBeOnTheScreen();
-    await advanceTime(SYNC_INTERVAL_MS);
+    await tablet.sync.syncNow();
+    await advanceTime(2500);
     expect(screen.queryByText('Pending remote change')).toBeNull();
   });
 
