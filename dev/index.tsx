@@ -22,10 +22,10 @@ const standIns = createStandIns();
 standIns.network.transport = (url, init) => fetch(url, { ...init, credentials: 'include' });
 
 const services = {
-  ...(metroUrl.hostname === DESKTOP_HOSTNAME
-    ? createDesktopCoreServices(DATABASE_NAME)
-    : createCoreServices('phone', DATABASE_NAME)),
   ...standIns,
+  ...(metroUrl.hostname === DESKTOP_HOSTNAME
+    ? { ...createDesktopCoreServices(DATABASE_NAME), storeBilling: null }
+    : createCoreServices('phone', DATABASE_NAME)),
   apiUrl: `http://${metroUrl.hostname}:${DEV_SERVER_PORT}`,
   // Test logins survive a reload, and leave the real account's tokens in the keychain alone.
   secureStorage: AsyncStorage,

@@ -11,6 +11,15 @@ import { useServices } from '@/context/runtime-context';
 
 export default function SettingsScreen() {
   const { clientType } = useServices();
+  const exportSections = (
+    <>
+      <Section title="Export">
+        <CsvExportRows />
+      </Section>
+      <ExportKeySection />
+    </>
+  );
+
   return (
     <Screen title="Settings">
       <TwoColumns
@@ -19,7 +28,7 @@ export default function SettingsScreen() {
             <Section title="Display">
               <DisplayRows />
             </Section>
-            {clientType === 'phone' && <RecordingSection />}
+            {clientType === 'phone' ? <RecordingSection /> : exportSections}
           </>
         }
         second={
@@ -27,10 +36,7 @@ export default function SettingsScreen() {
             <Section title="Backup">
               <BackupRows />
             </Section>
-            <Section title="Export">
-              <CsvExportRows />
-            </Section>
-            <ExportKeySection />
+            {clientType === 'phone' && exportSections}
             <Section title="Account and subscription">
               <AccountRows />
             </Section>

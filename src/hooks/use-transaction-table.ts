@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { keyBy } from 'es-toolkit';
+import { isEqual, keyBy } from 'es-toolkit';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 
@@ -28,13 +28,13 @@ export function useSortParams(): [SortParams, (params: SortParams) => void] {
   return [sortParamsSchema.parse(useLocalSearchParams()), (params) => router.setParams(params)];
 }
 
-/** The previous order stays until the new one is ready, so the table never flashes empty. */
 export function useSortedRowIds(filter: TransactionFilter) {
   const [{ sort: column, order }] = useSortParams();
   const [unit] = usePreference('unit');
   const sort: TableSort = { column: column === 'weight' && unit === 'bu' ? 'bushels' : column, direction: order };
-  return useFarmQuery(['sortedRowIds', filter, sort], (scope) => listSortedRowIds(scope, filter, sort), {
-    placeholderData: keepPreviousData,
+  return useFarmQuery(['sortedRowIds', sort, filter], (scope) => listSortedRowIds(scope, filter, sort), {
+    // The previous order stays while the next is sorted. Another filter's rows do not, because they could be selected.
+    placeholderData: (rowIds, previousQuery) => (isEqual(previousQuery?.queryKey.at(-1), filter) ? rowIds : undefined),
     subscribed: useIsFocused(),
   });
 }

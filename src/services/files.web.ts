@@ -2,13 +2,16 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { FileService } from './files';
 
+/** A browser may read a download's URL only after the user has allowed the download. */
+const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+
 export const deviceFiles: FileService = {
   async shareFile({ name, mimeType, content }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
     link.download = name;
     link.click();
-    URL.revokeObjectURL(link.href);
+    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
   },
 
   // expo-print prints the current page in a browser and ignores its html option.
@@ -18,7 +21,13 @@ export const deviceFiles: FileService = {
     frame.style.display = 'none';
     frame.srcdoc = html;
     frame.addEventListener('load', () => {
-      frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
+      // The print dialog suggests the page's title as the PDF's name.
+      const pageTitle = document.title;
+      document.title = fileName.replace(/\.pdf$/, '');
+      frame.contentWindow?.addEventListener('afterprint', () => {
+        document.title = pageTitle;
+        frame.remove();
+      });
       frame.contentWindow?.print();
     });
     document.body.append(frame);

@@ -7,6 +7,7 @@ import { useSyncStatus } from '@/hooks/use-backup';
 import { useCapabilities } from '@/hooks/use-capabilities';
 import { useCloseWarning } from '@/hooks/use-close-warning';
 import { useIsWide } from '@/hooks/use-is-wide';
+import { useSeasonPersistence } from '@/hooks/use-season-persistence';
 
 import { Sidebar } from './sidebar';
 import { findSidebarPath } from './sidebar-groups';
@@ -19,6 +20,7 @@ export function DesktopFrame({ children }: { children: ReactNode }) {
   const { canEdit } = useCapabilities();
   const mainRef = useRef<View>(null);
   const activePath = findSidebarPath(pathname);
+  useSeasonPersistence();
   useCloseWarning('unsentEdits', useSyncStatus().unsyncedCount > 0);
 
   return (

@@ -5,17 +5,18 @@ import { useStore } from 'zustand';
 import { EmptyView } from '@/components/ui/empty-view';
 import { Screen } from '@/components/ui/screen';
 import { useRuntime } from '@/context/runtime-context';
-import { useAccount } from '@/hooks/use-account';
 
 import { FirstLoadScreen } from './first-load-screen';
 
 const PHONE_ONLY_ROUTE_PATTERN = /^(scale|calibration)\b/;
-const RECORDLESS_ROUTE_PATTERN = /^(account|backup|help|sign-in|team|upgrade)\b/;
+/** The tab navigator guards its own screens, because it would forget the opened tab if it were unmounted. */
+const RECORDLESS_ROUTE_PATTERN = /^(\(tabs\)|account|backup|help|sign-in|team|upgrade)/;
 
 /** Replaces a screen that needs a scale, and one whose figures would be incomplete before the first sync has ended. */
-export function DesktopRouteGuard({ routeName, children }: { routeName: string; children: ReactNode }) {
-  const account = useAccount();
-  const hasSynced = useStore(useRuntime().sync.status, (status) => status.lastSyncedAt !== null);
+function DesktopRouteGuard({ routeName, children }: { routeName: string; children: ReactNode }) {
+  const { session, sync } = useRuntime();
+  const needsSync = useStore(session, ({ status }) => status !== 'local');
+  const hasSynced = useStore(sync.status, (status) => status.lastSyncedAt !== null);
 
   if (PHONE_ONLY_ROUTE_PATTERN.test(routeName)) {
     return (
@@ -30,5 +31,10 @@ export function DesktopRouteGuard({ routeName, children }: { routeName: string; 
       </Screen>
     );
   }
-  return account && !hasSynced && !RECORDLESS_ROUTE_PATTERN.test(routeName) ? <FirstLoadScreen /> : children;
+  return needsSync && !hasSynced && !RECORDLESS_ROUTE_PATTERN.test(routeName) ? <FirstLoadScreen /> : children;
+}
+
+/** The screenLayout of each navigator on the desktop site. */
+export function renderGuardedScreen({ route, children }: { route: { name: string }; children: ReactNode }) {
+  return <DesktopRouteGuard routeName={route.name}>{children}</DesktopRouteGuard>;
 }

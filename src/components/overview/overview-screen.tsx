@@ -15,6 +15,7 @@ import { useSeason } from '@/hooks/use-season';
 import { useListTotals } from '@/hooks/use-totals';
 
 import { LatestLoads } from './latest-loads';
+import { LiveCarts } from './live-carts';
 import { SeasonCard } from './season-card';
 
 export function OverviewScreen() {
@@ -45,12 +46,14 @@ export function OverviewScreen() {
                   message="Sign in to Cartload in the cab with this account, and each unload appears here by itself."
                 />
               </Card>
+              <LiveCarts />
               <BalanceSection />
             </>
           ) : (
             <>
               <SeasonCard fieldTotals={totals} dayTotals={activityQuery.data?.dayTotals} />
               <CropCards cropTotals={totals.cropTotals} maxColumnCount={isWide ? 4 : 2} />
+              <LiveCarts />
               <Section title="Harvest per day">
                 <QueryView query={activityQuery}>
                   {({ dayTotals }) => <DailyHarvestChart dayTotals={dayTotals} />}

@@ -23,6 +23,7 @@ export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   item: {
+    flexGrow: 1,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderLeftWidth: 1,

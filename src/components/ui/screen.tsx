@@ -73,7 +73,7 @@ export function Screen({
           hasBackButton={!isTabScreen}
         />
       </View>
-      <View style={styles.body}>
+      <View style={isWideDesktop && isScrollable && footer ? styles.fittedBody : styles.body}>
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + spacing.xxl}
@@ -99,7 +99,7 @@ export function Screen({
             style={[columnStyle, styles.footer]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            {isWideDesktop && !isNarrow ? <View style={styles.desktopFooter}>{footer}</View> : footer}
           </View>
         </KeyboardStickyView>
       )}
@@ -110,6 +110,8 @@ export function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
+  // On a tall monitor, the footer then follows its form.
+  fittedBody: { flexShrink: 1 },
   column: { width: '100%', maxWidth: layout.wideContentWidth, alignSelf: 'center', paddingHorizontal: spacing.lg },
   wideGutter: { paddingHorizontal: spacing.xl },
   narrowColumn: { maxWidth: layout.narrowContentWidth },
@@ -119,5 +121,6 @@ const useStyles = createStyles(({ colors }) => ({
   floatingClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   floatingLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   floatingColumn: { flex: 1, pointerEvents: 'box-none' },
+  desktopFooter: { width: 360, alignSelf: 'flex-end', gap: spacing.sm },
   footer: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.background },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsWideDesktop } from '@/hooks/use-is-desktop';
 
 import { Text } from './text';
 
@@ -13,9 +14,10 @@ interface SectionProps {
 }
 
 export function Section({ title, trailing, children }: SectionProps) {
+  const isWideDesktop = useIsWideDesktop();
   return (
     <View style={styles.section}>
-      <View style={styles.header}>
+      <View style={[styles.header, isWideDesktop && styles.desktopHeader]}>
         <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
           {title}
         </Text>
@@ -29,5 +31,7 @@ export function Section({ title, trailing, children }: SectionProps) {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   header: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 2 },
+  // Aligns neighboring sections, whether or not they have a trailing chip.
+  desktopHeader: { height: 36 },
   title: { flex: 1 },
 });

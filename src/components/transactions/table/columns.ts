@@ -31,8 +31,8 @@ function formatWeightCell(row: TableRow, { crops }: Catalog, unit: WeightUnit): 
 }
 
 export const COLUMNS: Column[] = [
-  { label: 'Time', sort: 'time', width: 152, formatCell: (row) => dayjs(row.recordedAt).format('MMM D, h:mm A') },
-  { label: 'Load', sort: 'load', width: 80, formatCell: (row) => row.loadNumber?.toString() ?? null },
+  { label: 'Time', sort: 'time', width: 148, formatCell: (row) => dayjs(row.recordedAt).format('MMM D, h:mm A') },
+  { label: 'Load', sort: 'load', width: 76, formatCell: (row) => row.loadNumber?.toString() ?? null },
   ...LIST_NAMES.map((listName): Column => ({
     label: LIST_APPEARANCE[listName].label,
     sort: listName,

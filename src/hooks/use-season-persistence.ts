@@ -1,0 +1,2 @@
+/** Only a browser reloads the app. */
+export function useSeasonPersistence(): void {}

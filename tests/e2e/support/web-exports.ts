@@ -1,0 +1,40 @@
+import { execFile } from 'node:child_process';
+import { mkdir } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+const ROOT_DIRECTORY = path.join(__dirname, '../../..');
+const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+
+export const DESKTOP_SITE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/e2e');
+export const PHONE_APP_DIRECTORY = path.join(DEV_DIRECTORY, 'dist/e2e');
+export const GOOGLE_CLIENT_ID = 'e2e-web-client-id';
+
+/** Metro caches EXPO_PUBLIC_ values in the temporary directory, from where they would reach `npm run build`. */
+const TEMPORARY_DIRECTORY = path.join(tmpdir(), 'cartload-e2e');
+
+async function exportProject(projectDirectory: string, outputDirectory: string, flag: string): Promise<void> {
+  const args = [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', flag];
+  await promisify(execFile)(process.execPath, [...args, '--output-dir', outputDirectory], {
+    cwd: projectDirectory,
+    env: {
+      ...process.env,
+      TMPDIR: TEMPORARY_DIRECTORY,
+      TEMP: TEMPORARY_DIRECTORY,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: GOOGLE_CLIENT_ID,
+    },
+  });
+}
+
+/** Exports the production entry point as the desktop site, and the dev entry point as the phone app. */
+export async function buildWebExports(): Promise<void> {
+  await mkdir(TEMPORARY_DIRECTORY, { recursive: true });
+  await Promise.all([
+    exportProject(ROOT_DIRECTORY, DESKTOP_SITE_DIRECTORY, '--source-maps'),
+    exportProject(DEV_DIRECTORY, PHONE_APP_DIRECTORY, '--no-minify'),
+  ]);
+}
