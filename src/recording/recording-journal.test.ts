@@ -13,6 +13,10 @@ async function startCartWithUnsavedUnload(options?) {
   return cart;
 }
 
+function rejectBackupCalls(cart, methodName) {
+  jest.spyOn(cart.services.preferenceStorage, methodName).mockRejectedValue(new Error('disk is full'));
+}
+
 async function listAccountedWeights(cart) {
   return [...(await cart.listUnloads()), ...cart.getPrompts()].map(({ weightLb }) => weightLb);
 }
@@ -55,6 +59,36 @@ test('retries from a sample while timers are paused', async () => {
   expect(await cart.listUnloads()).toHaveLength(1);
 });
 
+test('retries from a background tick while timers are paused and no scale is connected', async () => {
+  const cart = await startCartWithUnsavedUnload();
+  cart.scale.dropLink();
+  await advanceTime(0);
+  cart.services.sqlDriver.isDiskFull = false;
+  jest.setSystemTime(Date.now() + 2000);
+  cart.services.backgroundExecution.emitTick();
+
+  expect(await cart.listUnloads()).toHaveLength(1);
+});
+
+test('an unsaved unload survives a refill and a kill, with its position', async () => {
+  const cart = await startCartWithUnsavedUnload();
+  await cart.settleAt(40_000);
+  await cart.restartApp();
+
+  expect(await cart.listUnloads()).toMatchObject([{ measuredWeightLb: 10_000, ...DEFAULT_POSITION }]);
+});
+
+test('an outdated backup does not restore a checkpoint whose unload is saved', async () => {
+  const cart = await startCartWithUnsavedUnload();
+  rejectBackupCalls(cart, 'removeItem');
+  cart.services.sqlDriver.isDiskFull = false;
+  await cart.settleAt(5000);
+  await cart.restartApp();
+  await advanceTime(SETTLE_MS);
+
+  expect(await listAccountedWeights(cart)).toEqual([10_000, 15_000]);
+});
+
 test('restores a truck that was deleted before its unload was saved', async () => {
   const cart = await startCartWithUnsavedUnload({
     seed: (scope) => insertTruck(scope, { id: 'red' }),
@@ -78,6 +112,7 @@ test('a checkpoint does not count as a change of farm data', async () => {
 
 test('the stored checkpoint does not pass an unload whose insert keeps failing', async () => {
   const cart = await startTestCart();
+  rejectBackupCalls(cart, 'setItem');
   await cart.write(({ driver }) =>
     driver.executeQuery(
       "CREATE TRIGGER reject BEFORE INSERT ON transactions BEGIN SELECT raise(ABORT, 'full'); END",
@@ -93,12 +128,14 @@ test('the stored checkpoint does not pass an unload whose insert keeps failing',
 });
 
 describe.each([
-  ['succeed', false],
-  ['fail', true],
-])('while writes %s', (_outcome, isDiskFull) => {
+  ['succeed', false, false],
+  ['fail in the database', true, false],
+  ['fail in the database and the backup', true, true],
+])('while writes %s', (_outcome, isDiskFull, isBackupFailing) => {
   test.each(range(0, 15_000, 700))('a kill %i ms into an unload leaves one record or one prompt', async (killAtMs) => {
     const cart = await startTestCart();
     cart.services.sqlDriver.isDiskFull = isDiskFull;
+    if (isBackupFailing) rejectBackupCalls(cart, 'setItem');
     cart.scale.unload(10_000);
     await advanceTime(killAtMs);
     await cart.restartApp();

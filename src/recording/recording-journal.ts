@@ -6,15 +6,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database } from '@/db/database';
 import type { FarmData } from '@/db/farm-data';
 import { defineDeviceValue } from '@/db/repositories/device-state';
-import type { Position } from '@/services/location';
 import type { Services } from '@/services/services';
 
+import { createJournalBackup, type JournalWrite } from './journal-backup';
 import { INITIAL_RECORDING_STATE, type RecordingState } from './recording-state';
 import { attachPosition, insertUnload, type Unload } from './unload-record';
 
 const RETRY_INTERVAL_MS = 2000;
 
-const storedState = defineDeviceValue<RecordingState>('recordingState');
+const storedState = defineDeviceValue<Pick<JournalWrite, 'revision' | 'state'>>('recordingJournal');
 
 interface WriteStatus {
   /** Oldest first. */
@@ -41,7 +41,7 @@ export interface RecordingJournal {
 interface JournalDependencies {
   database: Database;
   farmData: FarmData;
-  services: Pick<Services, 'createId' | 'location'>;
+  services: Pick<Services, 'createId' | 'location' | 'preferenceStorage'>;
 }
 
 export async function openRecordingJournal({
@@ -49,25 +49,33 @@ export async function openRecordingJournal({
   farmData,
   services,
 }: JournalDependencies): Promise<RecordingJournal> {
-  const initialState = (await database.read(storedState.get)) ?? INITIAL_RECORDING_STATE;
-  const state = createStore(() => initialState);
+  const backup = createJournalBackup(services.preferenceStorage);
+  const committed = (await database.read(storedState.get)) ?? { revision: 0, state: INITIAL_RECORDING_STATE };
+  const failedWrite = await backup.loadWrite(committed.revision);
+
+  const state = createStore(() => (failedWrite ?? committed).state);
   const writeStatus = createStore<WriteStatus>(() => ({
-    unsavedUnloads: [],
+    unsavedUnloads: failedWrite?.unloads ?? [],
     hasFailed: false,
     isLastFixMissing: false,
   }));
   const events = new EventEmitter<{ saved: [Unload] }>();
-  const unsavedPositions: { unload: Unload; position: Position }[] = [];
-  let isDirty = false;
+  const unsavedPositions = failedWrite?.positions ?? [];
+  let { revision } = failedWrite ?? committed;
+  let isDirty = failedWrite !== null;
   let isWriting = false;
   let isStopped = false;
   let failedAtMs = -Infinity;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function commitStaged(): Promise<void> {
-    const snapshot = state.getState();
+  function collectStaged(): JournalWrite {
+    revision += 1;
     const unloads = writeStatus.getState().unsavedUnloads;
-    const positions = [...unsavedPositions];
+    return { revision, state: state.getState(), unloads, positions: [...unsavedPositions] };
+  }
+
+  async function commitStaged(): Promise<void> {
+    const { unloads, positions, ...snapshot } = collectStaged();
 
     if (unloads.length === 0 && positions.length === 0) {
       // farmData.write would refresh every query and start a sync for each checkpoint.
@@ -80,6 +88,7 @@ export async function openRecordingJournal({
       });
     }
 
+    backup.removeWrite();
     unsavedPositions.splice(0, positions.length);
     writeStatus.setState(({ unsavedUnloads }) => ({
       unsavedUnloads: unsavedUnloads.slice(unloads.length),
@@ -98,6 +107,7 @@ export async function openRecordingJournal({
         await commitStaged();
       }
     } catch {
+      backup.saveWrite(collectStaged());
       isDirty = true;
       failedAtMs = Date.now();
       retryTimer = setTimeout(writeUntilClean, RETRY_INTERVAL_MS);
@@ -107,9 +117,15 @@ export async function openRecordingJournal({
     }
   }
 
-  // Called for every sample, which retries a failed write while Android has paused retryTimer.
+  // Called for every sample and background tick, which retries a failed write while Android has paused retryTimer.
   function flush(): void {
     if (isDirty && Math.abs(Date.now() - failedAtMs) >= RETRY_INTERVAL_MS) void writeUntilClean();
+  }
+
+  /** An unload or a position does not wait for the retry interval, so that it reaches at least the backup at once. */
+  function markUrgent(): void {
+    isDirty = true;
+    failedAtMs = -Infinity;
   }
 
   async function locateUnload(unload: Unload): Promise<void> {
@@ -117,9 +133,11 @@ export async function openRecordingJournal({
     writeStatus.setState({ isLastFixMissing: position === null });
     if (!position) return;
     unsavedPositions.push({ unload, position });
-    isDirty = true;
+    markUrgent();
     flush();
   }
+
+  flush();
 
   return {
     state,
@@ -131,7 +149,7 @@ export async function openRecordingJournal({
     },
     stageUnload(values) {
       const unload = { ...values, id: services.createId() };
-      isDirty = true;
+      markUrgent();
       writeStatus.setState(({ unsavedUnloads }) => ({ unsavedUnloads: [...unsavedUnloads, unload] }));
       // The cart is no longer where a recovered unload happened.
       if (unload.measurement) void locateUnload(unload);

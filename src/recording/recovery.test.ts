@@ -122,14 +122,14 @@ describe('a prompt', () => {
     expect(await cart.listUnloads()).toHaveLength(1);
   });
 
-  test('returns when the app is killed before its unload is saved', async () => {
+  test('stays accepted when the app is killed before its unload is saved', async () => {
     const cart = await startTestCart();
     await cart.reconnectAt(2000);
     cart.services.sqlDriver.isDiskFull = true;
     cart.recorder.acceptRecoveryPrompt(cart.getPrompts()[0].id, 28_000);
     await advanceTime(1000);
     await cart.restartApp();
-    expect(cart.getPrompts()).toMatchObject([{ weightLb: 28_000 }]);
+    expect([...(await cart.listUnloads()), ...cart.getPrompts()]).toMatchObject([{ kind: 'unload', weightLb: 28_000 }]);
   });
 });
 

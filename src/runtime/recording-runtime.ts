@@ -15,7 +15,8 @@ export async function startRecordingRuntime(
   runtime: CoreRuntime & ScaleRuntime,
 ): Promise<RuntimePart<RecordingRuntime>> {
   const { services, farmData, preferences, scale } = runtime;
-  const recorder = createRecorder(runtime, await openRecordingJournal(runtime), services.createId);
+  const journal = await openRecordingJournal(runtime);
+  const recorder = createRecorder(runtime, journal, services.createId);
   const truckGauge = startTruckGauge(farmData, recorder, (kind) => {
     services.alarm.vibrate(kind);
     if (preferences.getState().isTruckAlarmEnabled) services.alarm.playSound(kind);
@@ -23,6 +24,7 @@ export async function startRecordingRuntime(
 
   const cleanups = [
     scale.subscribe(recorder.handleEvent),
+    services.backgroundExecution.onTick(journal.flush),
     recorder.onUnloadSaved(() => services.haptics.playPattern('success')),
     truckGauge.stop,
     recorder.stop,
