@@ -48,7 +48,8 @@ module.exports = {
         locationWhenInUsePermission: 'Cartload saves where each unload happened, also while the screen is off.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location always links CMMotionActivityManager, and App Store Connect rejects that without this text.
+        motionUsagePermission: 'Cartload’s location library can read motion activity, but Cartload never requests it.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/adaptive-icon.png',

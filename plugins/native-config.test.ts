@@ -75,7 +75,7 @@ describe('iOS', () => {
     expect([...infoPlist.UIBackgroundModes].sort()).toEqual(['audio', 'bluetooth-central', 'location']);
   });
 
-  test('describes only the permissions that the app requests', () => {
+  test('describes only the permissions that the app requests or App Store Connect requires', () => {
     expect(
       Object.keys(infoPlist)
         .filter((key) => key.endsWith('UsageDescription'))
@@ -85,6 +85,7 @@ describe('iOS', () => {
       // Added by expo-dev-client for development builds.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
   });
 });
