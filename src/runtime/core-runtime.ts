@@ -2,9 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { openDatabase, type Database } from '@/db/database';
 import { openFarmData, type FarmData } from '@/db/farm-data';
-import { defineDeviceValue } from '@/db/repositories/device-state';
 import { loadPreferences, type Preferences } from '@/lib/preferences';
 import type { Services } from '@/services/services';
+
+import { loadDeviceId } from './device-id';
 
 export interface CoreRuntime {
   services: Services;
@@ -18,19 +19,11 @@ export interface CoreRuntime {
   viewedSeason: StoreApi<{ seasonYear: number | null }>;
 }
 
-const storedDeviceId = defineDeviceValue<string>('deviceId');
-
 export async function openCoreRuntime(services: Services): Promise<CoreRuntime> {
   const database = await openDatabase(await services.openSqlDriver());
-  const deviceId = await database.write(async (connection) => {
-    const id = (await storedDeviceId.get(connection)) ?? services.createId();
-    await storedDeviceId.set(connection, id);
-    return id;
-  });
-
   return {
     services,
-    deviceId,
+    deviceId: await loadDeviceId(database, services),
     database,
     farmData: await openFarmData(database, services.createId),
     preferences: await loadPreferences(services.preferenceStorage),
