@@ -8,10 +8,8 @@ import { useToast } from '@/context/toast-context';
 import { isPlanRequiredError } from '@/sync/api-error';
 
 function formatExportUrl(apiUrl: string, key: string): string {
-  // apiUrl is empty on a desktop site that shares its origin with the server.
-  const origin = apiUrl || globalThis.location.origin;
   const query = new URLSearchParams({ key, timeZone: getCalendars()[0].timeZone ?? 'UTC' });
-  return `${origin}${TRANSACTIONS_CSV_PATH}?${query}`;
+  return `${apiUrl}${TRANSACTIONS_CSV_PATH}?${query}`;
 }
 
 /** The read-only CSV key of the farm with farmId, which the signed-in user must own. */

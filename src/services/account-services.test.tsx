@@ -3,6 +3,7 @@ import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, setItemAsync } from 'expo-secure-s
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { createGoogleSignIn } from './google-sign-in';
+import { MissingSettingError } from './missing-setting-error';
 import { createNetworkMonitor } from './network';
 import { secureStorage } from './secure-storage';
 
@@ -62,6 +63,10 @@ describe('Google sign-in', () => {
   test('treats refused consent as a cancellation', async () => {
     redirectWith({ error: 'access_denied' });
     expect(await googleSignIn.requestIdToken()).toBeNull();
+  });
+
+  test('rejects an empty clientId as a missing setting', async () => {
+    await expect(createGoogleSignIn('').requestIdToken()).rejects.toThrow(MissingSettingError);
   });
 
   test('rejects a redirect with another state', async () => {

@@ -9,11 +9,11 @@ import { secureStorage } from './secure-storage';
 export type Fetch = (url: string, init: RequestInit) => Promise<Pick<Response, 'ok' | 'status' | 'json'>>;
 
 export interface AccountServices {
-  /** The server's origin, without a trailing slash. */
+  /** The server's origin, without a trailing slash. Empty in a build without EXPO_PUBLIC_API_URL. */
   apiUrl: string;
   fetch: Fetch;
   network: NetworkMonitor;
-  /** Holds the tokens on a phone. The desktop site never calls it. */
+  /** Holds the tokens and the deviceId on a phone. The desktop site never calls it. */
   secureStorage: KeyValueStorage;
   /** Names this device to the user's other devices. */
   deviceName: string;

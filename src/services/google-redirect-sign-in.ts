@@ -3,6 +3,7 @@
 import { jwtDecode } from 'jwt-decode';
 
 import type { GoogleSignIn } from './google-sign-in';
+import { MissingSettingError } from './missing-setting-error';
 
 const AUTHORIZATION_ENDPOINT = 'https://accounts.google.com/o/oauth2/v2/auth';
 const STORAGE_KEY = 'cartload.signInRequest';
@@ -47,7 +48,7 @@ export function createGoogleRedirectSignIn(clientId: string): GoogleSignIn {
 
   return {
     async requestIdToken() {
-      if (!clientId) throw new Error('The Google OAuth clientId of the desktop site is not configured');
+      if (!clientId) throw new MissingSettingError('EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID');
       const request = { state: crypto.randomUUID(), nonce: crypto.randomUUID(), returnUrl: location.href };
       sessionStorage.setItem(STORAGE_KEY, JSON.stringify(request));
       const query = new URLSearchParams({

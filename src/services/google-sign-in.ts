@@ -1,5 +1,8 @@
 import { applicationId } from 'expo-application';
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
+import { Platform } from 'react-native';
+
+import { MissingSettingError } from './missing-setting-error';
 
 export interface GoogleSignIn {
   /** Asks the user for a Google account. Resolves to its ID token, or to null when the user cancels. */
@@ -17,7 +20,7 @@ const DISCOVERY = {
 export function createGoogleSignIn(clientId: string): GoogleSignIn {
   return {
     async requestIdToken() {
-      if (!clientId) throw new Error('The Google OAuth clientId of this platform is not configured');
+      if (!clientId) throw new MissingSettingError(`EXPO_PUBLIC_GOOGLE_${Platform.OS.toUpperCase()}_CLIENT_ID`);
       const redirectUri = `${applicationId}:/oauthredirect`;
       const scopes = ['openid', 'profile', 'email'];
       const request = new AuthRequest({ clientId, redirectUri, scopes, prompt: Prompt.SelectAccount });

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { MissingSettingError } from '@/services/missing-setting-error';
+
 import { getApiErrorCode } from './api-error';
 import type { HttpClient } from './http-client';
 import type { SessionManager } from './session-manager';
@@ -7,7 +9,7 @@ import type { SyncDevice } from './sync-device';
 import type { SyncEngine } from './sync-engine';
 import type { TokenStore } from './token-store';
 
-export type SignInFailure = 'google' | 'server' | 'storage';
+export type SignInFailure = 'configuration' | 'google' | 'server' | 'storage';
 
 interface SignInAttempt {
   isPending: boolean;
@@ -26,7 +28,9 @@ export interface SignInFlow {
   hasSessionExpired(): boolean;
 }
 
-function classifyFailure(error: unknown): SignInFailure {
+function classifyFailure(error: unknown, hasIdToken: boolean): SignInFailure {
+  if (error instanceof MissingSettingError) return 'configuration';
+  if (!hasIdToken) return 'google';
   const code = getApiErrorCode(error);
   if (code === null) return 'storage';
   return code === 'unauthenticated' ? 'google' : 'server';
@@ -38,6 +42,11 @@ export function createSignInFlow(
 ): SignInFlow {
   const { sessionManager, tokenStore, http, engine } = dependencies;
   const attempt = createStore<SignInAttempt>(() => ({ isPending: false, failure: null }));
+
+  async function requestIdToken(): Promise<string | null> {
+    if (!services.apiUrl) throw new MissingSettingError('EXPO_PUBLIC_API_URL');
+    return services.googleSignIn.requestIdToken();
+  }
 
   async function exchangeIdToken(idToken: string): Promise<void> {
     const body = { idToken, deviceId, deviceName: services.deviceName, clientType: services.clientType };
@@ -56,7 +65,7 @@ export function createSignInFlow(
       await engine.interruptSync(() => exchangeIdToken(idToken));
       return true;
     } catch (error) {
-      attempt.setState({ failure: hasIdToken ? classifyFailure(error) : 'google' });
+      attempt.setState({ failure: classifyFailure(error, hasIdToken) });
       return false;
     } finally {
       attempt.setState({ isPending: false });
@@ -65,7 +74,7 @@ export function createSignInFlow(
 
   return {
     attempt,
-    signInWithGoogle: () => signIn(() => services.googleSignIn.requestIdToken()),
+    signInWithGoogle: () => signIn(requestIdToken),
     resumeRedirectSignIn: () => signIn(() => services.googleSignIn.takeLaunchIdToken()),
     continueWithoutAccount() {
       attempt.setState({ failure: null });

@@ -12,6 +12,8 @@ import { navigateBack } from '@/lib/navigation';
 import type { SignInFailure } from '@/sync/sign-in';
 
 const FAILURE_MESSAGES: Record<SignInFailure, string> = {
+  configuration:
+    'This copy of Cartload was built without its server address or Google client ID, so it can’t sign in. Ask whoever supplied it for an update.',
   google: 'Google didn’t confirm your account. Check your connection and try again.',
   server: 'Cartload couldn’t reach its server. Check your connection and try again.',
   storage: 'This device couldn’t save your choice. Free some storage space and try again.',
