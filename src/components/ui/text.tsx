@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { typography, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
@@ -21,6 +21,7 @@ export function Text({ variant = 'body', color, isCentered, style, ...textProps 
         { color: colors[color ?? defaultColor] },
         NUMERIC_VARIANTS.includes(variant) && styles.tabular,
         isCentered && styles.centered,
+        textProps.adjustsFontSizeToFit && Platform.OS === 'ios' && styles.naturalLineHeight,
         style,
       ]}
       {...textProps}
@@ -31,4 +32,6 @@ export function Text({ variant = 'body', color, isCentered, style, ...textProps 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
+  // iOS never shrinks a fixed lineHeight. In a frame that is rounded down, it would reduce the font to 4 pt instead.
+  naturalLineHeight: { lineHeight: undefined },
 });
