@@ -1,5 +1,5 @@
 import { convertFromLb, type WeightUnit } from '@cartload/domain/units';
-import { memoize } from 'es-toolkit';
+import { memoize, round } from 'es-toolkit';
 
 /** Shown in place of a figure that cannot be computed, such as bushels without a crop. */
 export const NO_VALUE = '—';
@@ -8,9 +8,14 @@ const getNumberFormat = memoize(
   (maximumFractionDigits: number) => new Intl.NumberFormat('en-US', { maximumFractionDigits }),
 );
 
+/** Intl.NumberFormat rounds a half to even on iOS, where 500.5 bu would be 500 and elsewhere 501. */
+export function roundHalfAwayFromZero(value: number, decimalCount: number): number {
+  return Math.sign(value) * round(Math.abs(value), decimalCount);
+}
+
 /** Formats value with thousands separators and at most maxDecimalCount decimals. */
 export function formatNumber(value: number, maxDecimalCount = 0): string {
-  const text = getNumberFormat(maxDecimalCount).format(value);
+  const text = getNumberFormat(maxDecimalCount).format(roundHalfAwayFromZero(value, maxDecimalCount));
   return text === '-0' ? '0' : text;
 }
 

@@ -1,7 +1,7 @@
 import { kebabCase } from 'es-toolkit';
 
 import { formatDate } from '@/lib/format-date';
-import { NO_VALUE } from '@/lib/format-number';
+import { NO_VALUE, roundHalfAwayFromZero } from '@/lib/format-number';
 
 import { DOCUMENT_STYLES } from './document-styles';
 import { html, type Html, type HtmlContent } from './html';
@@ -39,7 +39,7 @@ const bushelFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 1, 
 
 /** Documents state bushels to a tenth, as elevator tickets do. */
 export function formatBushels(bushels: number | null): string {
-  return bushels === null ? NO_VALUE : bushelFormat.format(bushels);
+  return bushels === null ? NO_VALUE : bushelFormat.format(roundHalfAwayFromZero(bushels, 1));
 }
 
 export function createDocument({ title, subject, subtitle, farmName, body }: DocumentParts): PrintDocument {
