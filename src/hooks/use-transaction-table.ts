@@ -1,10 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { isEqual, keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 
 import type { TransactionFilter } from '@/db/repositories/transaction-list';
 import {
+  countTableRows,
   listSortedRowIds,
   listTableRows,
   SORT_COLUMNS,
@@ -28,15 +29,25 @@ export function useSortParams(): [SortParams, (params: SortParams) => void] {
   return [sortParamsSchema.parse(useLocalSearchParams()), (params) => router.setParams(params)];
 }
 
-export function useSortedRowIds(filter: TransactionFilter) {
+export function useTableRowCount(filter: TransactionFilter) {
+  return useFarmQuery(['tableRowCount', filter], (scope) => countTableRows(scope, filter), {
+    subscribed: useIsFocused(),
+  });
+}
+
+/** The previous order stays until the next is ready, so the table never flashes empty. */
+export function useSortedRowIds(filter: TransactionFilter, extent: 'top' | 'all') {
   const [{ sort: column, order }] = useSortParams();
   const [unit] = usePreference('unit');
   const sort: TableSort = { column: column === 'weight' && unit === 'bu' ? 'bushels' : column, direction: order };
-  return useFarmQuery(['sortedRowIds', sort, filter], (scope) => listSortedRowIds(scope, filter, sort), {
-    // The previous order stays while the next is sorted. Another filter's rows do not, because they could be selected.
-    placeholderData: (rowIds, previousQuery) => (isEqual(previousQuery?.queryKey.at(-1), filter) ? rowIds : undefined),
-    subscribed: useIsFocused(),
-  });
+  return useFarmQuery(
+    ['sortedRowIds', filter, sort, extent],
+    (scope) => listSortedRowIds(scope, filter, sort, extent),
+    {
+      placeholderData: keepPreviousData,
+      subscribed: useIsFocused(),
+    },
+  );
 }
 
 /** Returns the rows by row id, for the indexes from startIndex to endIndex and a page on either side. */

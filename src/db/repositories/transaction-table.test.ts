@@ -1,5 +1,6 @@
+import { loadDemoSeason } from '../../../dev/demo/load-demo-season';
 import { insertDestination, insertTransaction, openTestFarmData } from '../../../tests/support/records';
-import { listIdsOfRows, listSortedRowIds, listTableRows } from './transaction-table';
+import { listIdsOfRows, listSortedRowIds, listTableRows, SORT_COLUMNS } from './transaction-table';
 
 const range = { from: '2026-04-01T00:00:00.000Z', to: '2027-04-01T00:00:00.000Z' };
 
@@ -12,7 +13,7 @@ async function listSortedIds(loads, sort, filter = {}) {
     for (const [index, [id, values]] of Object.entries(loads).entries()) {
       await insertTransaction(scope, { id, recordedAt: `2026-10-0${index + 1}T12:00:00.000Z`, ...values });
     }
-    const rowIds = await listSortedRowIds(scope, { range, ...filter }, sort);
+    const rowIds = await listSortedRowIds(scope, { range, ...filter }, sort, 'all');
     const rows = await listTableRows(scope, rowIds);
     return rowIds.map((rowId) => rows.find((row) => row.rowId === rowId).id);
   });
@@ -35,8 +36,8 @@ test.each(['asc', 'desc'])('puts empty values last when sorting %s', async (dire
   expect(await listSortedIds(loads, { column: 'moisture', direction })).toEqual(['measured', 'empty']);
 });
 
-test('puts the latest of equal values first', async () => {
-  expect(await listSortedIds({ old: {}, new: {} }, { column: 'weight', direction: 'asc' })).toEqual(['new', 'old']);
+test('puts the oldest of equal values first', async () => {
+  expect(await listSortedIds({ old: {}, new: {} }, { column: 'weight', direction: 'desc' })).toEqual(['old', 'new']);
 });
 
 test('sorts bushels by each crop’s test weight', async () => {
@@ -50,11 +51,23 @@ test('lists only the loads that match the filter', async () => {
   expect(await listSortedIds(loads, sort, { destinationId: 'bin-2' })).toEqual(['match']);
 });
 
+test.each(SORT_COLUMNS)('the top of the order by %s is the start of the full order', async (column) => {
+  const farmData = await openTestFarmData();
+  const filter = { range: { from: '2000', to: '3000' } };
+  await farmData.write(async (scope) => {
+    await loadDemoSeason(scope, { transactionCount: 300 });
+    const topRowIds = await listSortedRowIds(scope, filter, { column, direction: 'desc' }, 'top');
+    const allRowIds = await listSortedRowIds(scope, filter, { column, direction: 'desc' }, 'all');
+    expect(topRowIds).toHaveLength(100);
+    expect(topRowIds).toEqual(allRowIds.slice(0, 100));
+  });
+});
+
 test('a row id of another farm selects nothing', async () => {
   const farmData = await openTestFarmData();
   await farmData.write(async (scope) => {
     await insertTransaction(scope, { id: 'load', recordedAt: range.from });
-    const rowIds = await listSortedRowIds(scope, { range }, { column: 'time', direction: 'desc' });
+    const rowIds = await listSortedRowIds(scope, { range }, { column: 'time', direction: 'desc' }, 'all');
     expect(await listIdsOfRows(scope, rowIds)).toEqual(['load']);
     expect(await listIdsOfRows({ ...scope, farmId: 'other' }, rowIds)).toEqual([]);
   });

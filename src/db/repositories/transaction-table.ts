@@ -2,7 +2,7 @@
 // sort for every page, and a cursor could not follow a dragged scroll bar.
 import { LIST_ID_KEYS, LIST_NAMES, type ListName } from '@cartload/domain/entities/lists';
 import type { Transaction } from '@cartload/domain/entities/transaction';
-import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
@@ -22,11 +22,13 @@ export interface TableSort {
 const ROW_KEYS = [...LISTED_KEYS, 'loadNumber', 'moisturePct', 'cartId', 'notes'] as const;
 export type TableRow = Pick<Transaction, (typeof ROW_KEYS)[number]> & { rowId: number };
 
+const TOP_ROW_COUNT = 100;
 const rowId = sql<number>`${transactions}.rowid`;
 
 interface SortKey {
   value: SQLWrapper;
-  join?: SQL;
+  /** Follows the table in the FROM clause. */
+  source?: SQL;
 }
 
 /** Ranks the items as the catalog does, because SQLite would put "Bin 10" before "Bin 2". */
@@ -38,7 +40,7 @@ async function createNameSortKey(scope: FarmScope, listName: ListName): Promise<
   ) SELECT * FROM ranks`;
   return {
     value: sql`item_rank`,
-    join: sql`LEFT JOIN (${ranks}) ON item_id = ${transactions[LIST_ID_KEYS[listName]]}`,
+    source: sql`LEFT JOIN (${ranks}) ON item_id = ${transactions[LIST_ID_KEYS[listName]]}`,
   };
 }
 
@@ -49,34 +51,47 @@ async function createSortKey(scope: FarmScope, column: TableSort['column']): Pro
     case 'load':
       return { value: transactions.loadNumber };
     case 'moisture':
-      return { value: transactions.moisturePct };
+      return { value: transactions.moisturePct, source: sql`INDEXED BY transactions_by_selection` };
     case 'weight':
       return { value: transactions.weightLb };
     case 'bushels':
       return {
         value: sql`${transactions.weightLb} / ${crops.testWeightLbPerBu}`,
-        join: sql`LEFT JOIN ${crops} ON ${and(eq(crops.farmId, scope.farmId), eq(crops.id, transactions.cropId))}`,
+        source: sql`LEFT JOIN ${crops} ON ${and(eq(crops.farmId, scope.farmId), eq(crops.id, transactions.cropId))}`,
       };
     default:
       return createNameSortKey(scope, column);
   }
 }
 
-/** Returns the row id of every match in the order of sort. Empty values come last, and equal values latest first. */
+export async function countTableRows(scope: FarmScope, filter: TransactionFilter): Promise<number> {
+  const [row] = await scope.db
+    .select({ rowCount: count() })
+    .from(transactions)
+    .where(matchTransactionFilter(scope, filter));
+  return row!.rowCount;
+}
+
+/**
+ * Returns the row ids of the matches in the order of sort. Empty values come last, and equal values oldest first.
+ * The `top` extent returns the first TOP_ROW_COUNT, which takes one scan instead of a full sort.
+ */
 export async function listSortedRowIds(
   scope: FarmScope,
   filter: TransactionFilter,
   sort: TableSort,
+  extent: 'top' | 'all',
 ): Promise<number[]> {
-  const { value, join } = await createSortKey(scope, sort.column);
+  const { value, source } = await createSortKey(scope, sort.column);
   const direction = sort.direction === 'asc' ? sql`ASC` : sql`DESC`;
-  const remainingOrder = sort.column === 'time' ? undefined : sql`NULLS LAST, ${transactions.recordedAt} DESC`;
+  const remainingOrder = sort.column === 'time' ? undefined : sql`NULLS LAST, ${transactions.recordedAt}, row_id`;
+  const limit = extent === 'top' ? sql`LIMIT ${TOP_ROW_COUNT}` : undefined;
   // One JSON value crosses from the SQLite worker several times faster than a row per id.
   const [row] = await scope.db.values<[string]>(sql`
     SELECT json_group_array(row_id) FROM (
-      SELECT ${rowId} AS row_id FROM ${transactions} ${join}
+      SELECT ${rowId} AS row_id FROM ${transactions} ${source}
       WHERE ${matchTransactionFilter(scope, filter)}
-      ORDER BY ${value} ${direction} ${remainingOrder}
+      ORDER BY ${value} ${direction} ${remainingOrder} ${limit}
     )`);
   return JSON.parse(row![0]) as number[];
 }

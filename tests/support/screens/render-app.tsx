@@ -86,5 +86,6 @@ export function assumePlan(tier, licenseCount = tier === 'pro' ? 1 : 0) {
       salesContact: null,
     };
     runtime.session.setState({ status: 'signedIn', account });
+    runtime.sync.status.setState({ lastSyncedAt: new Date().toISOString() });
   };
 }

@@ -9,7 +9,7 @@ import { useCapabilities } from '@/hooks/use-capabilities';
 import { useCsvExport } from '@/hooks/use-csv-export';
 import { useTransactionFilter } from '@/hooks/use-transaction-filter';
 import { useTransactionSelection } from '@/hooks/use-transaction-selection';
-import { useSortedRowIds, useSortParams } from '@/hooks/use-transaction-table';
+import { useTableRowCount } from '@/hooks/use-transaction-table';
 
 import { EmptyTransactionList } from '../empty-transaction-list';
 import { TransactionFilterBar } from '../transaction-filter-bar';
@@ -20,8 +20,7 @@ import { TransactionTable } from './transaction-table';
 export function TransactionTableScreen() {
   const { canEdit } = useCapabilities();
   const { filter, periodLabel } = useTransactionFilter();
-  const [sortParams] = useSortParams();
-  const rowIdsQuery = useSortedRowIds(filter);
+  const rowCountQuery = useTableRowCount(filter);
   const selection = useTransactionSelection(filter);
   const { exportCsv, isExporting } = useCsvExport('transactions');
 
@@ -54,13 +53,18 @@ export function TransactionTableScreen() {
       ) : (
         <TransactionFilterBar />
       )}
-      <QueryView query={rowIdsQuery}>
-        {(rowIds) =>
-          rowIds.length === 0 ? (
+      <QueryView query={rowCountQuery}>
+        {(rowCount) =>
+          rowCount === 0 ? (
             <EmptyTransactionList />
           ) : (
             <>
-              <TransactionTable rowIds={rowIds} orderKey={JSON.stringify([filter, sortParams])} selection={selection} />
+              <TransactionTable
+                key={JSON.stringify(filter)}
+                filter={filter}
+                rowCount={rowCount}
+                selection={selection}
+              />
               <TableSummary filter={filter} />
             </>
           )

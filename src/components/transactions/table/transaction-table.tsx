@@ -1,12 +1,13 @@
 import { range } from 'es-toolkit';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useId, useRef, type KeyboardEvent } from 'react';
+import { router } from 'expo-router';
+import { useId, type KeyboardEvent } from 'react';
 
 import { QueryView } from '@/components/ui/query-view';
+import type { TransactionFilter } from '@/db/repositories/transaction-list';
 import { listIdsOfRows } from '@/db/repositories/transaction-table';
 import { useCapabilities } from '@/hooks/use-capabilities';
 import type { TransactionSelection } from '@/hooks/use-transaction-selection';
-import { useTableRows } from '@/hooks/use-transaction-table';
+import { useSortedRowIds, useSortParams, useTableRows } from '@/hooks/use-transaction-table';
 import { formatDayAndTime } from '@/lib/format-date';
 
 import { ColumnHeader } from './column-header';
@@ -14,6 +15,7 @@ import { COLUMNS, ROW_HEIGHT } from './columns';
 import { RowCells } from './row-cells';
 import { TableCheckbox } from './table-checkbox';
 import styles from './table.module.css';
+import { useReturnFocus } from './use-return-focus';
 import { useVirtualRows } from './use-virtual-rows';
 
 const ROW_STEPS_BY_KEY: Record<string, number> = {
@@ -26,37 +28,31 @@ const ROW_STEPS_BY_KEY: Record<string, number> = {
 };
 
 interface TransactionTableProps {
-  rowIds: number[];
-  /** Identifies the filter and the sort. */
-  orderKey: string;
+  filter: TransactionFilter;
+  rowCount: number;
   selection: TransactionSelection;
 }
 
-export function TransactionTable({ rowIds, orderKey, selection }: TransactionTableProps) {
+export function TransactionTable({ filter, rowCount, selection }: TransactionTableProps) {
   const { canEdit } = useCapabilities();
   const activeRowDomId = useId();
-  const tableRef = useRef<HTMLTableElement>(null);
-  const hasOpenedLoad = useRef(false);
-  const { scrollerRef, handleScroll, startIndex, endIndex, activeIndex, activateRow } = useVirtualRows(
-    rowIds.length,
-    orderKey,
+  const { tableRef, focusOnReturn } = useReturnFocus();
+  const [{ sort, order }] = useSortParams();
+  const { scrollerRef, handleScroll, hasScrolled, startIndex, endIndex, activeIndex, activateRow } = useVirtualRows(
+    rowCount,
+    `${sort} ${order}`,
   );
+  const rowIdsQuery = useSortedRowIds(filter, hasScrolled ? 'all' : 'top');
+  const rowIds = rowIdsQuery.data ?? [];
   const rowsQuery = useTableRows(rowIds, startIndex, endIndex);
   const findRow = (index: number) => rowsQuery.data?.[rowIds[index]!];
   const selectedCount = selection.selectedIds?.size ?? 0;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (hasOpenedLoad.current) tableRef.current?.focus({ preventScroll: true });
-      hasOpenedLoad.current = false;
-    }, []),
-  );
 
   function openLoad(index: number) {
     const row = findRow(index);
     activateRow(index);
     if (!row) return;
-    hasOpenedLoad.current = true;
+    focusOnReturn();
     router.navigate(`/transactions/${row.id}`);
   }
 
@@ -89,7 +85,7 @@ export function TransactionTable({ rowIds, orderKey, selection }: TransactionTab
     const isSelected = Boolean(row && selection.selectedIds?.has(row.id));
     return (
       <tr
-        key={rowIds[index]}
+        key={index}
         id={index === activeIndex ? activeRowDomId : undefined}
         aria-rowindex={index + 2}
         aria-selected={canEdit ? isSelected : undefined}
@@ -115,14 +111,15 @@ export function TransactionTable({ rowIds, orderKey, selection }: TransactionTab
     );
   }
 
-  if (rowsQuery.isLoadingError) return <QueryView query={rowsQuery}>{() => null}</QueryView>;
+  const failedQuery = [rowIdsQuery, rowsQuery].find((query) => query.isLoadingError);
+  if (failedQuery) return <QueryView query={failedQuery}>{() => null}</QueryView>;
   return (
     <div ref={scrollerRef} className={styles.scroller} onScroll={handleScroll}>
       <table
         ref={tableRef}
         role="grid"
         aria-label="Transactions"
-        aria-rowcount={rowIds.length + 1}
+        aria-rowcount={rowCount + 1}
         aria-multiselectable={canEdit}
         aria-activedescendant={activeIndex >= startIndex && activeIndex < endIndex ? activeRowDomId : undefined}
         tabIndex={0}
@@ -135,8 +132,8 @@ export function TransactionTable({ rowIds, orderKey, selection }: TransactionTab
               <th scope="col" aria-label="Selected" data-kind="checkbox">
                 <TableCheckbox
                   label="Select all"
-                  state={selectedCount >= rowIds.length || (selectedCount > 0 && 'mixed')}
-                  onToggle={() => toggleRows(0, rowIds.length - 1)}
+                  state={selectedCount >= rowCount || (selectedCount > 0 && 'mixed')}
+                  onToggle={() => selection.toggleMatches(filter)}
                 />
               </th>
             )}
@@ -148,7 +145,7 @@ export function TransactionTable({ rowIds, orderKey, selection }: TransactionTab
         <tbody>
           <tr aria-hidden style={{ height: startIndex * ROW_HEIGHT }} />
           {range(startIndex, endIndex).map(renderRow)}
-          <tr aria-hidden style={{ height: (rowIds.length - endIndex) * ROW_HEIGHT }} />
+          <tr aria-hidden style={{ height: (rowCount - endIndex) * ROW_HEIGHT }} />
         </tbody>
       </table>
     </div>

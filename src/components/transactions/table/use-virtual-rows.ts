@@ -11,9 +11,22 @@ export function useVirtualRows(rowCount: number, orderKey: string) {
   const scrollerRef = useRef<HTMLDivElement>(null);
   const windowRowCount = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
   const [topIndex, setTopIndex] = useState(0);
-  const [active, setActive] = useState({ orderKey, index: 0 });
+  const [activeIndex, setActiveIndex] = useState(0);
+  const [hasScrolled, setHasScrolled] = useState(false);
 
+  const [previousOrderKey, setPreviousOrderKey] = useState(orderKey);
+  if (orderKey !== previousOrderKey) {
+    setPreviousOrderKey(orderKey);
+    setTopIndex(0);
+    setActiveIndex(0);
+    setHasScrolled(false);
+  }
   useEffect(() => void scrollerRef.current?.scrollTo({ top: 0 }), [orderKey]);
+
+  function handleScroll({ currentTarget: { scrollTop } }: UIEvent) {
+    setTopIndex(Math.floor(scrollTop / ROW_HEIGHT));
+    if (scrollTop > 0) setHasScrolled(true);
+  }
 
   function activateRow(requestedIndex: number) {
     const index = clamp(requestedIndex, 0, rowCount - 1);
@@ -21,15 +34,16 @@ export function useVirtualRows(rowCount: number, orderKey: string) {
     // The header covers the height of one row.
     const minScrollTop = (index + 2) * ROW_HEIGHT - scroller.clientHeight;
     scroller.scrollTo({ top: clamp(scroller.scrollTop, minScrollTop, index * ROW_HEIGHT) });
-    setActive({ orderKey, index });
+    setActiveIndex(index);
   }
 
   return {
     scrollerRef,
-    handleScroll: (event: UIEvent) => setTopIndex(Math.floor(event.currentTarget.scrollTop / ROW_HEIGHT)),
+    handleScroll,
+    hasScrolled,
     startIndex: clamp(topIndex - OVERSCAN_ROW_COUNT, 0, rowCount),
     endIndex: Math.min(topIndex + windowRowCount + OVERSCAN_ROW_COUNT, rowCount),
-    activeIndex: active.orderKey === orderKey ? Math.min(active.index, rowCount - 1) : 0,
+    activeIndex: Math.min(activeIndex, rowCount - 1),
     activateRow,
   };
 }
