@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { useServices } from '@/context/runtime-context';
 import { useToast } from '@/context/toast-context';
 import { BoundaryFileError, type Outline } from '@/lib/boundaries/boundary-file';
-import { createFieldCandidates, type FieldCandidate } from '@/lib/boundaries/field-candidates';
+import { createFieldCandidates, preloadFieldCandidates, type FieldCandidate } from '@/lib/boundaries/field-candidates';
 import { importFields, matchCandidates, type MatchedCandidate } from '@/lib/boundaries/import-fields';
 import { getOutlineName, guessNameProperty } from '@/lib/boundaries/outline-names';
 import { readOutlines } from '@/lib/boundaries/read-outlines';
@@ -23,7 +23,10 @@ export function useBoundaryFile() {
     gcTime: 0,
     async mutationFn() {
       const file = await files.pickFile();
-      return file && { fileName: file.name, outlines: await readOutlines(file) };
+      if (!file) return null;
+      const outlines = await readOutlines(file);
+      await preloadFieldCandidates(outlines);
+      return { fileName: file.name, outlines };
     },
   });
   const errorMessage =

@@ -32,7 +32,7 @@ export function ReportExportRows({ report }: { report: Report }) {
   }
 
   async function buildAdaptFile() {
-    const content = formatAdaptJson(await listHarvests(farmData, period.range), catalog);
+    const content = await formatAdaptJson(await listHarvests(farmData, period.range), catalog);
     // The standard prescribes this file name.
     return { name: 'adapt.json', mimeType: 'application/json', content };
   }

@@ -4,9 +4,11 @@ import { attempt, xor } from 'es-toolkit';
 import type { MultiPolygon } from 'geojson';
 
 import { groupByName } from '../list-names';
+import { mapInTimeSlices } from '../map-in-time-slices';
 import { calculateAcres } from './acres';
 import type { Outline } from './boundary-file';
 import { createBoundary } from './create-boundary';
+import { getOutlineName, guessNameProperty } from './outline-names';
 
 /** A field that a boundary file describes. */
 export interface FieldCandidate {
@@ -43,15 +45,23 @@ function createCandidate(name: string, outlines: Outline[]): FieldCandidate {
 /** Keyed by a candidate's first outline, so that renaming one field does not simplify all the others again. */
 const candidateCache = new WeakMap<Outline, FieldCandidate>();
 
+function getCachedCandidate(name: string, parts: [Outline, ...Outline[]]): FieldCandidate {
+  const cached = candidateCache.get(parts[0]);
+  if (cached?.name === name && xor(cached.outlines, parts).length === 0) return cached;
+
+  const candidate = createCandidate(name, parts);
+  candidateCache.set(parts[0], candidate);
+  return candidate;
+}
+
 /** Outlines with the same name are the parts of one field. */
 export function createFieldCandidates(outlines: Outline[], getName: (outline: Outline) => string): FieldCandidate[] {
-  return groupByName(outlines, getName).map((parts) => {
-    const name = getName(parts[0]);
-    const cached = candidateCache.get(parts[0]);
-    if (cached?.name === name && xor(cached.outlines, parts).length === 0) return cached;
+  return groupByName(outlines, getName).map((parts) => getCachedCandidate(getName(parts[0]), parts));
+}
 
-    const candidate = createCandidate(name, parts);
-    candidateCache.set(parts[0], candidate);
-    return candidate;
-  });
+/** Simplifies the fields under their guessed names in time slices, so that the preview's first render does not block. */
+export async function preloadFieldCandidates(outlines: Outline[]): Promise<void> {
+  const nameProperty = guessNameProperty(outlines);
+  const getName = (outline: Outline) => getOutlineName(outline, nameProperty);
+  await mapInTimeSlices(groupByName(outlines, getName), (parts) => getCachedCandidate(getName(parts[0]), parts));
 }

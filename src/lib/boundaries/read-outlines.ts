@@ -4,6 +4,7 @@ import type { GeoJsonProperties, Position } from 'geojson';
 import type { PickedFile } from '@/services/files';
 
 import { formatNumber } from '../format-number';
+import { mapInTimeSlices } from '../map-in-time-slices';
 import {
   BoundaryFileError,
   BYTES_PER_MB,
@@ -17,6 +18,14 @@ import { addNameProperties } from './outline-names';
 import { createLonLatConverter } from './projection';
 import { readLayers } from './read-layers';
 
+/** A feature's polygons in the coordinates of its file. */
+interface Shape {
+  path: string;
+  properties: GeoJsonProperties;
+  polygons: Position[][][];
+  convertToLonLat(position: Position): Position;
+}
+
 /** Returns at least one outline, or throws a BoundaryFileError that names the cause. */
 export async function readOutlines(file: PickedFile): Promise<Outline[]> {
   if (file.sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MB) {
@@ -26,15 +35,16 @@ export async function readOutlines(file: PickedFile): Promise<Outline[]> {
   }
   const bytes = await file.readBytes();
   try {
-    return collectOutlines(readLayers(file.name, bytes));
+    return await collectOutlines(readLayers(file.name, bytes));
   } catch (error) {
     if (error instanceof BoundaryFileError) throw error;
     throw new BoundaryFileError('This file is damaged or incomplete. Export or download it again.', { cause: error });
   }
 }
 
-function collectOutlines(layers: Layer[]): Outline[] {
-  const outlines = layers.flatMap(getLayerOutlines);
+async function collectOutlines(layers: Layer[]): Promise<Outline[]> {
+  const convertedOutlines = await mapInTimeSlices(layers.flatMap(listLayerShapes), createOutline);
+  const outlines = convertedOutlines.filter((outline) => outline.polygons.length > 0);
   if (outlines.length > MAX_OUTLINE_COUNT) {
     throw new BoundaryFileError(
       `This file has ${formatNumber(outlines.length)} outlines. Export at most ${formatNumber(MAX_OUTLINE_COUNT)} at a time.`,
@@ -50,7 +60,7 @@ function collectOutlines(layers: Layer[]): Outline[] {
   );
 }
 
-function getLayerOutlines({ path, features, projection }: Layer): Outline[] {
+function listLayerShapes({ path, features, projection }: Layer): Shape[] {
   const shapes = features
     .map((feature) => ({ properties: feature.properties, polygons: getPolygons(feature) }))
     .filter((shape) => shape.polygons.length > 0);
@@ -58,13 +68,15 @@ function getLayerOutlines({ path, features, projection }: Layer): Outline[] {
   if (shapes.length === 0) return [];
 
   const convertToLonLat = createLonLatConverter(projection);
-  return shapes
-    .map(({ properties, polygons }) => ({
-      path,
-      properties: getTextProperties(properties),
-      polygons: cleanPolygons(polygons.map((rings) => rings.map((ring) => ring.map(convertToLonLat)))),
-    }))
-    .filter((outline) => outline.polygons.length > 0);
+  return shapes.map((shape) => ({ ...shape, path, convertToLonLat }));
+}
+
+function createOutline({ path, properties, polygons, convertToLonLat }: Shape): Outline {
+  return {
+    path,
+    properties: getTextProperties(properties),
+    polygons: cleanPolygons(polygons.map((rings) => rings.map((ring) => ring.map(convertToLonLat)))),
+  };
 }
 
 function getPolygons({ geometry }: Layer['features'][number]): Position[][][] {

@@ -5,7 +5,7 @@ import { formatAdaptJson } from './adapt';
 
 async function exportAdapt(loads, fields) {
   const { harvests, catalog } = await listTestHarvests(loads, fields);
-  return JSON.parse(formatAdaptJson(harvests, catalog));
+  return JSON.parse(await formatAdaptJson(harvests, catalog));
 }
 
 async function exportOperations(loads) {

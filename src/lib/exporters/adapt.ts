@@ -5,6 +5,7 @@ import { compact, round, uniq } from 'es-toolkit';
 import type { MultiPolygon, Position } from 'geojson';
 
 import type { Catalog } from '@/db/repositories/catalog';
+import { mapInTimeSlices } from '@/lib/map-in-time-slices';
 
 import { createOperation, getProductId } from './adapt-operation';
 import {
@@ -25,28 +26,34 @@ const getBoundaryId = (fieldId: string) => `boundary-${fieldId}`;
 const getHarvestKey = ({ seasonYear, field, crop }: Harvest) => `${seasonYear}-${field.id}-${crop?.id ?? 'no-crop'}`;
 const getCropZoneId = (harvest: Harvest) => `zone-${getHarvestKey(harvest)}`;
 
-export function formatAdaptJson(harvests: Harvest[], catalog: Catalog): string {
-  const { farm, carts } = catalog;
+export async function formatAdaptJson(harvests: Harvest[], catalog: Catalog): Promise<string> {
+  // One JSON.stringify call for every load would block a tablet for seconds.
+  const workRecords = await mapInTimeSlices(harvests, (harvest) => JSON.stringify(createWorkRecord(harvest, catalog)));
+  const properties = [
+    `"rootSchemaVersion":"${ADAPT_VERSION}"`,
+    `"dataTypeDefinitionVersion":"${ADAPT_VERSION}"`,
+    `"catalog":${JSON.stringify(createAdaptCatalog(harvests, catalog))}`,
+    `"documents":{"workRecords":[${workRecords.join(',')}]}`,
+  ];
+  return `{${properties.join(',')}}`;
+}
+
+function createAdaptCatalog(harvests: Harvest[], { farm, carts }: Catalog) {
   const crops = listHarvestedCrops(harvests);
   const fields = listHarvestedFields(harvests);
   const seasonYears = uniq(harvests.map((harvest) => harvest.seasonYear));
 
-  return JSON.stringify({
-    rootSchemaVersion: ADAPT_VERSION,
-    dataTypeDefinitionVersion: ADAPT_VERSION,
-    catalog: {
-      growers: [{ id: { referenceId: GROWER_ID }, name: farm.name }],
-      farms: [{ id: { referenceId: FARM_ID }, name: farm.name, growerId: GROWER_ID }],
-      seasons: seasonYears.map((seasonYear) => createSeason(seasonYear, farm.seasonStartMonth)),
-      fields: fields.map(createField),
-      fieldBoundaries: compact(fields.map(createFieldBoundary)),
-      crops: crops.map(createCrop),
-      products: crops.map(createProduct),
-      cropZones: compact(harvests.map(createCropZone)),
-      devices: carts.map(({ id, name }) => ({ id: { referenceId: id }, name })),
-    },
-    documents: { workRecords: harvests.map((harvest) => createWorkRecord(harvest, catalog)) },
-  });
+  return {
+    growers: [{ id: { referenceId: GROWER_ID }, name: farm.name }],
+    farms: [{ id: { referenceId: FARM_ID }, name: farm.name, growerId: GROWER_ID }],
+    seasons: seasonYears.map((seasonYear) => createSeason(seasonYear, farm.seasonStartMonth)),
+    fields: fields.map(createField),
+    fieldBoundaries: compact(fields.map(createFieldBoundary)),
+    crops: crops.map(createCrop),
+    products: crops.map(createProduct),
+    cropZones: compact(harvests.map(createCropZone)),
+    devices: carts.map(({ id, name }) => ({ id: { referenceId: id }, name })),
+  };
 }
 
 function createQuantity(numericValue: number, unitOfMeasureCode: 'ha' | 'prcnt') {

@@ -1,7 +1,9 @@
-import { delay, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-/** Returns an archive of one text file. It pauses after each line, so that the scale's readings are handled meanwhile. */
+import { mapInTimeSlices } from '../map-in-time-slices';
+
+/** Returns an archive of one text file. */
 export async function zipTextFile(path: string, lines: Iterable<string>): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
@@ -10,10 +12,7 @@ export async function zipTextFile(path: string, lines: Iterable<string>): Promis
   });
   const file = new ZipDeflate(path);
   zip.add(file);
-  for (const line of lines) {
-    file.push(strToU8(`${line}\n`));
-    await delay(0);
-  }
+  await mapInTimeSlices(lines, (line) => file.push(strToU8(`${line}\n`)));
   file.push(new Uint8Array(), true);
   zip.end();
   return concatenateBytes(chunks);
