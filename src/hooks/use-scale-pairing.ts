@@ -7,6 +7,7 @@ import { getReadingUnit } from '@/scale/scale-diagnostics';
 import type { ScalePairing } from '@/scale/scale-events';
 
 import { useCatalog } from './use-catalog';
+import { useScaleCarts } from './use-scale-carts';
 import { useScaleProbe } from './use-scale-probe';
 
 export type PairingTarget = Pick<ScalePairing, 'scaleDeviceId' | 'scaleName'>;
@@ -15,6 +16,7 @@ export type PairingTarget = Pick<ScalePairing, 'scaleDeviceId' | 'scaleName'>;
 export function useScalePairing(target: PairingTarget, onPaired: (pairing: ScalePairing) => void) {
   const { scale, deviceId } = useRuntime();
   const { carts } = useCatalog();
+  const { availableCarts } = useScaleCarts();
   const [existingPairing] = useState(() => {
     const { pairing } = scale.state.getState();
     return pairing?.scaleDeviceId === target.scaleDeviceId ? pairing : null;
@@ -33,7 +35,7 @@ export function useScalePairing(target: PairingTarget, onPaired: (pairing: Scale
   // The frame's unit is stored, so that weights stay correct if the indicator later stops sending it.
   const indicatorUnit = frame?.format.hasUnit ? getReadingUnit(frame.reading) : answers.indicatorUnit;
   const { role, cartId } = answers;
-  const hasCartAnswer = role === 'watch' || cartId !== undefined;
+  const hasCartAnswer = role === 'watch' || cartId === null || availableCarts.some(({ id }) => id === cartId);
   const pairing = role && indicatorUnit && hasCartAnswer ? { ...target, role, indicatorUnit } : null;
 
   return {

@@ -1,19 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createDeviceCart, updateCartSettings } from '@/db/repositories/carts';
+import { pullCheckpoint } from '@/db/repositories/sync-checkpoint';
 
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { MANUAL_SCALE } from '../../dev/services/fake-scale';
 import { pairTestScale } from '../support/scale';
 import { advanceTime, chooseOption, pressButton } from '../support/screens/interactions';
-import { renderApp } from '../support/screens/render-app';
+import { assumePlan, renderApp } from '../support/screens/render-app';
 
-async function openScreen({ scaleState = {}, locationPermission = 'granted', initialUrl = '/scale', seed } = {}) {
+async function openScreen({ scaleState = {}, locationPermission = 'granted', ...appOptions } = {}) {
   const services = createNodeServices();
   services.scaleLink.setWeight(30000);
   services.scaleLink.state.setState(scaleState);
   services.location.setPermission(locationPermission);
-  const app = await renderApp({ initialUrl, services, seed });
+  const app = await renderApp({ initialUrl: '/scale', services, ...appOptions });
   await advanceTime(200);
   return app;
 }
@@ -153,6 +154,47 @@ describe('pairing', () => {
     jest.spyOn(runtime.farmData, 'write').mockRejectedValueOnce(new Error('SQLITE_FULL'));
     await pressButton('Connect');
     expect(screen.getByText('That could not be saved. Try again.')).toBeOnTheScreen();
+  });
+});
+
+describe('pairing during a restore', () => {
+  // A released cart with the scale's name, which would otherwise be preselected.
+  const insertCart = (scope) => createDeviceCart(scope, null, { scaleDeviceId: 'old', scaleName: MANUAL_SCALE.name });
+
+  async function openPairingSheet() {
+    const app = await openScreen({ seed: insertCart, prepareRuntime: assumePlan('pro') });
+    await act(async () => app.runtime.sync.status.setState({ lastSyncedAt: null }));
+    await pressButton(/Simulator scale/);
+    return app;
+  }
+
+  test('cannot take over a cart', async () => {
+    await openPairingSheet();
+    expect(screen.queryByText('Cart 1')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Answer each question to connect' })).toBeDisabled();
+  });
+
+  test('can record for a new cart', async () => {
+    const { runtime } = await openPairingSheet();
+    await chooseOption(/A new cart/);
+    await pressButton('Connect');
+    expect(runtime.recorder.setup.getState().binding).toMatchObject({ role: 'record', cart: { name: 'Cart 2' } });
+  });
+
+  test('offers the cart once the restore finishes', async () => {
+    const { runtime } = await openPairingSheet();
+    await act(async () => runtime.sync.status.setState({ lastSyncedAt: new Date().toISOString() }));
+    expect(screen.getByRole('radio', { name: /Cart 1/ })).toBeChecked();
+  });
+
+  test('still waits after a sign-out that left the restore half done', async () => {
+    async function seed(scope) {
+      await insertCart(scope);
+      await pullCheckpoint.set(scope, { cursor: 'cursor-1', restoreProgress: { completedCount: 1, totalCount: 2 } });
+    }
+    await openScreen({ seed });
+    await pressButton(/Simulator scale/);
+    expect(screen.getByText('Your records are not fully restored yet')).toBeOnTheScreen();
   });
 });
 

@@ -1,9 +1,10 @@
 import type { Cart } from '@cartload/domain/entities/cart';
 
+import { Banner } from '@/components/ui/banner';
 import { OptionList, type Option } from '@/components/ui/option-list';
 import { Section } from '@/components/ui/section';
 import { useRuntime } from '@/context/runtime-context';
-import { useCatalog } from '@/hooks/use-catalog';
+import { useScaleCarts } from '@/hooks/use-scale-carts';
 import type { PairingAnswers } from '@/scale/pairing-answers';
 import type { ScalePairing } from '@/scale/scale-events';
 
@@ -47,7 +48,7 @@ interface PairingQuestionsProps {
 
 export function PairingQuestions({ answers, isUnitRequired, onChange }: PairingQuestionsProps) {
   const { deviceId } = useRuntime();
-  const { carts } = useCatalog();
+  const { availableCarts, isWaitingForRestore } = useScaleCarts();
   return (
     <>
       <Section title="What should this device do?">
@@ -56,10 +57,18 @@ export function PairingQuestions({ answers, isUnitRequired, onChange }: PairingQ
       {isUnitRequired && (
         <IndicatorUnitSection unit={answers.indicatorUnit} onSelect={(indicatorUnit) => onChange({ indicatorUnit })} />
       )}
-      {answers.role === 'record' && carts.length > 0 && (
+      {answers.role === 'record' && (availableCarts.length > 0 || isWaitingForRestore) && (
         <Section title="Which cart is this scale on?">
+          {isWaitingForRestore && (
+            <Banner
+              tone="info"
+              icon="cloud-download"
+              title="Your records are not fully restored yet"
+              message="Your carts appear here when the restore finishes. To record before then, choose a new cart."
+            />
+          )}
           <OptionList
-            options={[...carts.map((cart) => createCartOption(cart, deviceId)), NEW_CART_OPTION]}
+            options={[...availableCarts.map((cart) => createCartOption(cart, deviceId)), NEW_CART_OPTION]}
             selectedValue={answers.cartId}
             onSelect={(cartId) => onChange({ cartId })}
           />
