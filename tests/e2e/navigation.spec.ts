@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { formatWeight } from '@/lib/format-number';
 
 import { pushAllRecords } from '../../dev/server/injected-client';
-import { buildTransaction } from '../support/server-records';
+import { buildField, buildTransaction } from '../support/server-records';
 import {
   collectErrors,
   getButton,
@@ -87,4 +87,15 @@ test('the scale’s screens point to the phone app', async ({ desktop }) => {
     await desktop.goto(path);
     await expect(getHeading(desktop, 'This is in the phone app')).toBeVisible();
   }
+});
+
+test('a list that loses a row while it is covered is current after Back', async ({ page, farm }) => {
+  await pushAllRecords(farm.client, { fields: [buildField(farm.client, { name: 'Unused 40' })] });
+  await signInDesktop(page, farm.email);
+  await openSidebarPage(page, 'Fields');
+  await getButton(page, /^Unused 40/).click();
+  await getButton(page, /^Delete/).click();
+  await getButton(page.getByRole('dialog'), /^Delete/).click();
+  await expect(getButton(page, /^West Quarter/)).toBeVisible();
+  await expect(getButton(page, /^Unused 40/)).toBeHidden();
 });
