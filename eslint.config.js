@@ -20,6 +20,49 @@ const workspaceZones = [
   { target: ['index.ts', 'src', 'domain', 'server', 'modules'], from: ['dev', 'tests', 'bench'] },
 ];
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
+const BROWSER_FILES = [
+  '**/*.web.{ts,tsx}',
+  'src/services/{browser-tab-lock,google-redirect-sign-in}.ts',
+  'src/components/transactions/table/**',
+];
+
+// Node or Chromium has all of these, so a use would pass every test and crash on a phone.
+const HERMES_MESSAGE = 'It is missing or unconfirmed on Hermes with the Expo polyfills.';
+const MISSING_GLOBALS = [
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'DOMParser',
+  'FinalizationRegistry',
+  'Iterator',
+  'WebAssembly',
+  'Worker',
+  'XMLSerializer',
+  'crypto',
+  'document',
+  'localStorage',
+  'navigator',
+  'sessionStorage',
+];
+const MISSING_STATIC_PROPERTIES = {
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const MISSING_METHODS = ['formatRange', 'formatToParts', 'throwIfAborted', 'toBase64', 'toHex', 'toSorted'];
+const missingProperties = [
+  ...MISSING_METHODS.map((property) => ({ property })),
+  ...Object.entries(MISSING_STATIC_PROPERTIES).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
+  ),
+];
+/** Matches `map.values().filter(…)`, but not `Object.values(map).filter(…)`. */
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!="next"]';
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
@@ -40,5 +83,14 @@ module.exports = defineConfig([
   {
     files: ['src/{runtime,recording,sync,db}/**', 'src/scale/decoders/**', 'domain/**'],
     rules: { 'no-restricted-imports': ['error', 'react', 'react-native', 'zustand'] },
+  },
+  {
+    files: ['src/**', 'domain/**'],
+    ignores: [...TEST_FILES, ...BROWSER_FILES],
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE }))],
+      'no-restricted-properties': ['error', ...missingProperties.map((item) => ({ ...item, message: HERMES_MESSAGE }))],
+      'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE }],
+    },
   },
 ]);
