@@ -1,4 +1,9 @@
-import { EMPTY_TRANSACTION_DETAILS, type Transaction, type WeightCurve } from '@cartload/domain/entities/transaction';
+import {
+  EMPTY_TRANSACTION_DETAILS,
+  RECORDED_CURVE_POINT_COUNT,
+  type Transaction,
+  type WeightCurve,
+} from '@cartload/domain/entities/transaction';
 import dayjs from 'dayjs';
 import { clamp, range, round, sumBy } from 'es-toolkit';
 
@@ -7,7 +12,6 @@ import { DEMO_CARTS, DEMO_FIELDS, DEMO_TRUCKS, DESTINATION_IDS_BY_CROP, getDemoF
 
 const HARVEST_DAY_COUNT = 14;
 const AUGER_LB_PER_SECOND = 620;
-const CURVE_POINT_COUNT = 60;
 const MEAN_TRUCK_FILL_RATIO = 0.955;
 const HARVEST_WEIGHT_LB = sumBy(DEMO_FIELDS, (field) => field.acres * field.wetLbPerAcre);
 
@@ -44,8 +48,8 @@ function getFieldAt(harvestProgress: number) {
 
 function createWeightCurve(random: Random, weightLb: number): WeightCurve {
   const endWeightLb = 20 * Math.round(random.getUniform(0, 120));
-  const weightsLb = range(CURVE_POINT_COUNT).map((index) => {
-    const remainingRatio = clamp(1.1 - (1.2 * index) / (CURVE_POINT_COUNT - 1), 0, 1);
+  const weightsLb = range(RECORDED_CURVE_POINT_COUNT).map((index) => {
+    const remainingRatio = clamp(1.1 - (1.2 * index) / (RECORDED_CURVE_POINT_COUNT - 1), 0, 1);
     const vibrationLb = remainingRatio > 0 && remainingRatio < 1 ? random.getUniform(-250, 250) : 0;
     return Math.round(endWeightLb + weightLb * remainingRatio + vibrationLb);
   });
@@ -70,7 +74,7 @@ export function createDemoTransactions(
     const recordedAt = new Date(timeMs).toISOString();
     return {
       ...EMPTY_TRANSACTION_DETAILS,
-      id: createUuid(random),
+      id: createUuid(random, timeMs),
       farmId,
       updatedAt: recordedAt,
       deleted: false,
@@ -94,7 +98,9 @@ export function createDemoTransactions(
   });
 }
 
-/** Real ids are random, which matters to benchmarks of indexes and compression. */
-function createUuid(random: Random): string {
-  return 'xx-x-x-x-xxx'.replace(/x/g, () => Math.floor(random.getUniform(0x1000, 0x10000)).toString(16));
+/** Like a real id, it is a time followed by random digits, which matters to benchmarks of indexes and compression. */
+function createUuid(random: Random, timeMs: number): string {
+  const timeDigits = Math.floor(timeMs).toString(16).padStart(12, '0');
+  const randomDigits = 'x-x-xxx'.replace(/x/g, () => Math.floor(random.getUniform(0x1000, 0x10000)).toString(16));
+  return `${timeDigits.slice(0, 8)}-${timeDigits.slice(8)}-${randomDigits}`;
 }

@@ -4,6 +4,9 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { MIGRATIONS } from './migrations';
 import type { SqlDriver } from './sql-driver';
 
+/** Holds the indexes of 100,000 loads. SQLite allocates it only as pages are read. */
+const MAX_CACHE_SIZE_KIB = 64 * 1024;
+
 /** Valid only inside the `read` or `write` callback that received it. */
 export interface Connection {
   db: SqliteRemoteDatabase;
@@ -25,9 +28,13 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   const connection = createConnection(driver);
   const mutex = new Mutex();
 
+  // Larger pages mean fewer writes in a restore. This applies only to a new file, and must precede WAL mode.
+  await driver.executeQuery('PRAGMA page_size = 16384', []);
   await driver.executeQuery('PRAGMA journal_mode = WAL', []);
   // In WAL mode, only FULL keeps a committed unload through a power loss.
   await driver.executeQuery('PRAGMA synchronous = FULL', []);
+  // Filters and totals scan an index, which is fast only while it stays in the page cache.
+  await driver.executeQuery(`PRAGMA cache_size = -${MAX_CACHE_SIZE_KIB}`, []);
   await runTransaction(driver, () => applyMigrations(driver));
 
   return {

@@ -18,7 +18,7 @@ test('stores the weight curve from the start weight to the end weight', async ()
   cart.recorder.finishManualUnload();
 
   const [{ weightCurve }] = await cart.listUnloads();
-  expect(weightCurve.weightsLb).toHaveLength(60);
+  expect(weightCurve.weightsLb).toHaveLength(30);
   expect([weightCurve.weightsLb[0], weightCurve.weightsLb.at(-1)]).toEqual([25_000, 5000]);
 });
 

@@ -1,4 +1,4 @@
-import { MAX_WEIGHT_CURVE_POINT_COUNT } from '@cartload/domain/entities/transaction';
+import { RECORDED_CURVE_POINT_COUNT } from '@cartload/domain/entities/transaction';
 import { isNotNil } from 'es-toolkit';
 
 import type { WeightSample } from '@/scale/scale-events';
@@ -18,7 +18,7 @@ export function measureManualUnload(
   end: WeightSample & { isStable: boolean },
   history: SampleHistory,
 ): DetectedUnload {
-  const innerRawWeightsLb = history.resampleRawWeights(start.timeMs, end.timeMs, MAX_WEIGHT_CURVE_POINT_COUNT - 2);
+  const innerRawWeightsLb = history.resampleRawWeights(start.timeMs, end.timeMs, RECORDED_CURVE_POINT_COUNT - 2);
   const rawWeightsLb = [start.rawLb, ...innerRawWeightsLb.filter(isNotNil), end.rawLb];
   return {
     weightLb: calculateManualUnloadLb(start, end.rawLb),

@@ -1,7 +1,8 @@
 import type { ClientType } from '@cartload/domain/plans';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { v7 as createUuidV7 } from 'uuid';
 
 import { openExpoSqliteDriver } from '@/db/expo-sqlite-driver';
 import type { SqlDriver } from '@/db/sql-driver';
@@ -29,7 +30,8 @@ export function createCoreServices(clientType: ClientType, databaseName: string)
     clientType,
     openSqlDriver: () => openExpoSqliteDriver(databaseName),
     preferenceStorage: AsyncStorage,
-    createId: randomUUID,
+    // Ids that start with the time keep a bulk insert at the end of the primary key index.
+    createId: () => createUuidV7({ random: getRandomValues(new Uint8Array(16)) }),
     decimalSeparator: getLocales()[0].decimalSeparator ?? '.',
     haptics: deviceHaptics,
     files: deviceFiles,

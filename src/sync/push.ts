@@ -1,5 +1,5 @@
 import { MAX_BATCH_BYTE_COUNT, type PushRequest, type PushResponse } from '@cartload/domain/api/sync';
-import { groupBy, noop, sumBy, takeWhile } from 'es-toolkit';
+import { groupBy, noop, sumBy } from 'es-toolkit';
 
 import type { FarmScope } from '@/db/farm-scope';
 import { pullCheckpoint } from '@/db/repositories/sync-checkpoint';
@@ -14,7 +14,7 @@ import {
 import type { SyncState } from '@/db/schema';
 
 import { requireAccount, type CycleContext } from './cycle-context';
-import { encodeBody } from './request-body';
+import { cacheEncodedBody } from './request-body';
 
 interface PushBatch {
   records: EntityRecord[];
@@ -66,15 +66,17 @@ async function prepareBatch(context: CycleContext, inFlightRecords: EntityRecord
   const pendingRecords = await context.farmData.read((scope) =>
     listUnsyncedRecords(scope, 'pending', context.maxPushRecordCount, inFlightIds),
   );
-  if (pendingRecords.length === 0) return null;
+  return pendingRecords.length === 0 ? null : encodeBatch(requireAccount(context).farmId, pendingRecords);
+}
 
-  let jsonLength = 0;
-  const records = takeWhile(pendingRecords, ({ record }, index) => {
-    jsonLength += JSON.stringify(record).length;
-    return index === 0 || jsonLength <= MAX_BATCH_BYTE_COUNT;
-  });
-  const body = { farmId: requireAccount(context).farmId, records: groupByEntity(records) };
-  encodeBody(body);
+/** Encodes records ahead of their request, halving them until they fit MAX_BATCH_BYTE_COUNT. */
+function encodeBatch(farmId: string, records: EntityRecord[]): PushBatch {
+  const body = { farmId, records: groupByEntity(records) };
+  const json = JSON.stringify(body);
+  if (json.length > MAX_BATCH_BYTE_COUNT && records.length > 1) {
+    return encodeBatch(farmId, records.slice(0, Math.ceil(records.length / 2)));
+  }
+  cacheEncodedBody(body, json);
   return { records, body };
 }
 

@@ -10,11 +10,13 @@ interface EncodedBody {
 
 const encodedBodies = new WeakMap<object, EncodedBody>();
 
-/** The result is cached by the identity of body, so a large one can be encoded ahead of its request. */
+/** Compresses json, the serialized body, so that a later encodeBody(body) does no work. */
+export function cacheEncodedBody(body: object, json: string): void {
+  encodedBodies.set(body, encodeJson(json));
+}
+
 export function encodeBody(body: object): EncodedBody {
-  const encodedBody = encodedBodies.get(body) ?? encodeJson(JSON.stringify(body));
-  encodedBodies.set(body, encodedBody);
-  return encodedBody;
+  return encodedBodies.get(body) ?? encodeJson(JSON.stringify(body));
 }
 
 function encodeJson(json: string): EncodedBody {

@@ -4,7 +4,9 @@ import { moisturePctSchema } from '../moisture';
 import { calibrationFactorSchema } from './cart';
 import { idSchema, MAX_LOAD_WEIGHT_LB, noteSchema, syncedRecordSchema, timestampSchema } from './common';
 
-export const MAX_WEIGHT_CURVE_POINT_COUNT = 60;
+const MAX_WEIGHT_CURVE_POINT_COUNT = 60;
+/** One point per 2–4 s of a full unload shows its pauses. The curve is most of a record's compressed size. */
+export const RECORDED_CURVE_POINT_COUNT = 30;
 
 /** Cart weights at equal intervals over durationMs, from the weight before the unload to the weight after it. */
 const weightCurveSchema = z.object({

@@ -100,13 +100,13 @@ describe('a drop between stable weights', () => {
     expect(getUnloadWeightsLb()).toEqual([10_000, 18_000]);
   });
 
-  test('has a curve of at most 60 weights from its start to its end', () => {
+  test('has a curve of at most 30 weights from its start to its end', () => {
     const { unloads, holdWeight, rampWeight } = createDetectorDriver();
     holdWeight(30_000);
     rampWeight(2000, 120_000);
     holdWeight(2000);
     const { durationMs, weightsLb } = unloads[0]!.weightCurve;
-    expect([durationMs, weightsLb.length, weightsLb[0], weightsLb.at(-1)]).toEqual([120_000, 60, 30_000, 2000]);
+    expect([durationMs, weightsLb.length, weightsLb[0], weightsLb.at(-1)]).toEqual([120_000, 30, 30_000, 2000]);
   });
 });
 
