@@ -35,6 +35,6 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   url.pathname = name;
   return {
     url: url.href,
-    drop: () => executeStatement(serverUrl, `drop database ${escapeIdentifier(name)} with (force)`),
+    drop: () => executeStatement(serverUrl, `drop database ${escapeIdentifier(name)}`),
   };
 }
