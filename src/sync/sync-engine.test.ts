@@ -92,6 +92,28 @@ test('a write ends an overdue request while timers are paused', async () => {
   expect(timesS).toEqual([0, 60]);
 });
 
+describe('while timers are paused, background ticks', () => {
+  async function emitTicks(durationMs) {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 5000) {
+      jest.setSystemTime(Date.now() + 5000);
+      device.services.backgroundExecution.emitTick();
+      await new Promise(setImmediate);
+    }
+  }
+
+  test('start the periodic sync and its retries', async () => {
+    const timesS = recordRequestTimes(dropRequest);
+    await emitTicks(60_000);
+    expect(timesS).toEqual([30, 35, 45]);
+  });
+
+  test('end an overdue request', async () => {
+    const timesS = recordRequestTimes(hangRequest);
+    await emitTicks(50_000);
+    expect(timesS).toEqual([30, 30 + 10 + 5]);
+  });
+});
+
 test('a write commits while a request hangs', async () => {
   interceptRequests(device.services, '/', hangRequest);
   await device.write(insertTransaction);

@@ -1,5 +1,5 @@
-// Decides when to sync. Android pauses timers in the background, so a write or a network event starts a cycle
-// directly, even during a backoff. The timer only adds the periodic sync and the retries.
+// Decides when to sync. A write or a network event starts a cycle directly, even during a backoff. The periodic sync
+// and the retries run from a timer, or from the background tick while Android has paused the timers.
 import { MAX_BATCH_RECORD_COUNT } from '@cartload/domain/api/sync';
 import { Mutex } from 'async-mutex';
 import { sumBy } from 'es-toolkit';
@@ -8,6 +8,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FarmScope } from '@/db/farm-scope';
 import { storedLastSyncedAt } from '@/db/repositories/sync-checkpoint';
 import { countUnsyncedRecords } from '@/db/repositories/sync-outbox';
+import { Deadline } from '@/scale/deadline';
 
 import type { ApiClient } from './api-client';
 import { ApiError } from './api-error';
@@ -49,9 +50,9 @@ export async function startSyncEngine(
 ): Promise<SyncEngine> {
   const status = createStore(() => INITIAL_SYNC_STATUS);
   const mutex = new Mutex();
+  const nextSyncDeadline = new Deadline();
   let abortController = new AbortController();
   let queuedCycle: Promise<boolean> | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isStopped = false;
 
@@ -64,7 +65,7 @@ export async function startSyncEngine(
 
   async function runCycle(signal: AbortSignal): Promise<boolean> {
     if (signal.aborted || isStopped || !sessionManager.getAccount()) return false;
-    clearTimeout(timer);
+    nextSyncDeadline.cancel();
     const writer = createBatchWriter(device);
     // Smaller batches after each failure let a link that is too slow for a full one make progress.
     const maxPushRecordCount = Math.max(Math.floor(MAX_BATCH_RECORD_COUNT / 2 ** failureCount), MIN_PUSH_RECORD_COUNT);
@@ -81,7 +82,7 @@ export async function startSyncEngine(
       await refreshStatus({ progress: null, failure: signal.aborted ? null : failure });
       return false;
     } finally {
-      if (!isStopped && sessionManager.getAccount()) timer = setTimeout(requestSync, getDelayMs(failureCount));
+      if (!isStopped && sessionManager.getAccount()) nextSyncDeadline.start(getDelayMs(failureCount), requestSync);
     }
   }
 
@@ -118,6 +119,10 @@ export async function startSyncEngine(
     if (!isOnline) abortCycles();
     requestSync();
   });
+  const removeTickListener = device.services.backgroundExecution.onTick(() => {
+    http.abortOverdueRequests();
+    nextSyncDeadline.expireIfDue();
+  });
 
   return {
     status,
@@ -137,7 +142,8 @@ export async function startSyncEngine(
       isStopped = true;
       removeChangeListener();
       removeNetworkListener();
-      clearTimeout(timer);
+      removeTickListener();
+      nextSyncDeadline.cancel();
       abortCycles();
       await mutex.waitForUnlock();
     },
