@@ -3,7 +3,8 @@ import { EMPTY_TRANSACTION_DETAILS, transactionSchema, type WeightCurve } from '
 
 import type { FarmScope } from '@/db/farm-scope';
 import { getNextLoadNumber } from '@/db/repositories/carts';
-import { findRecord, insertRecord, updateRecord } from '@/db/repositories/records';
+import { savePosition } from '@/db/repositories/late-positions';
+import { findRecord, insertRecord } from '@/db/repositories/records';
 import { restoreSelectedListItems } from '@/db/repositories/transaction-bulk-edits';
 import type { Position } from '@/services/location';
 
@@ -48,11 +49,8 @@ export async function insertUnload(activeScope: FarmScope, unload: Unload): Prom
 }
 
 /** Changes only the coordinates, so an edit made while the fix was pending is kept. */
-export async function attachPosition(activeScope: FarmScope, unload: Unload, { lat, lon }: Position): Promise<void> {
-  const scope = await getLoadScope(activeScope, unload.context);
-  if (await findRecord(scope, 'transactions', unload.id)) {
-    await updateRecord(scope, 'transactions', unload.id, { lat, lon });
-  }
+export async function attachPosition(activeScope: FarmScope, unload: Unload, position: Position): Promise<void> {
+  await savePosition(await getLoadScope(activeScope, unload.context), { ...position, id: unload.id });
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { RecordBatch } from '@cartload/domain/api/sync';
 
 import type { FarmScope } from '@/db/farm-scope';
+import { listUnpushedPositions, savePosition } from '@/db/repositories/late-positions';
 import { mergeServerRecords } from '@/db/repositories/sync-merge';
 
 import type { SyncDevice } from './sync-device';
@@ -31,7 +32,9 @@ export function createBatchWriter({ database, farmData, deviceId, services }: Sy
     async commitBatch(serverRecords, mutation) {
       async function applyBatch(scope: FarmScope): Promise<void> {
         await mutation(scope);
+        const positions = await listUnpushedPositions(scope, serverRecords.transactions ?? []);
         await mergeServerRecords(scope, deviceId, serverRecords);
+        for (const position of positions) await savePosition(scope, position);
       }
 
       const { transactions: _transactions, ...otherRecords } = serverRecords;

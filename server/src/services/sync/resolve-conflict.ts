@@ -9,8 +9,15 @@ function getImmutableValues(stored: AnyRecord): object {
   return {};
 }
 
-/** Returns the record to keep. The latest updatedAt wins; on a tie, stored itself is returned. */
+/** A GPS fix arrives after its load is saved, so an edit from another device may not have it yet. */
+function addMissingPosition(winner: AnyRecord, loser: AnyRecord): AnyRecord {
+  if (!('lat' in winner && 'lat' in loser) || winner.lat !== null || loser.lat === null) return winner;
+  return { ...winner, lat: loser.lat, lon: loser.lon };
+}
+
+/** Returns the record to keep, which is stored itself when nothing changes. The latest updatedAt wins, stored on a tie. */
 export function resolveConflict(pushed: AnyRecord, stored: AnyRecord | undefined): AnyRecord {
   if (!stored) return pushed;
-  return pushed.updatedAt > stored.updatedAt ? { ...pushed, ...getImmutableValues(stored) } : stored;
+  if (pushed.updatedAt <= stored.updatedAt) return addMissingPosition(stored, pushed);
+  return addMissingPosition({ ...pushed, ...getImmutableValues(stored) }, stored);
 }
