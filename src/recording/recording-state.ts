@@ -13,15 +13,21 @@ export interface LoadContext {
   moisturePct: number | null;
 }
 
-/** The weight in the cart that no record accounts for yet. */
-export interface Checkpoint {
+export interface CartLevel {
+  rawLb: number;
+  /** rawLb is an average over bounce, not a weight at rest. */
+  isMoving: boolean;
+}
+
+/** The weight in the cart that no record accounts for yet. During an unload, rawLb is its start weight. */
+export interface Checkpoint extends CartLevel {
   context: LoadContext;
   timeMs: number;
-  /** The start weight during an unload. */
-  rawLb: number;
   calibrationFactor: number;
   /** The weight that had left the cart at timeMs; 0 outside an unload. */
   unloadedLb: number;
+  /** True when grain was already flowing at rawLb. */
+  isStartUnknown: boolean;
 }
 
 /** The first press of Record, with the adjustment that applies to both ends of its unload. */
@@ -40,7 +46,7 @@ export interface RecoveryPrompt {
   timeMs: number;
   cause: InterruptionCause;
   weightLb: number;
-  /** True when weightLb is only the part seen before the interruption, because the end weight is unknown. */
+  /** True when weightLb is only the part that was seen, because the start or the end weight is unknown. */
   isPartial: boolean;
 }
 

@@ -5,35 +5,49 @@ import type { ScaleEvent, WeightSample } from '@/scale/scale-events';
 
 import type { RecordingJournal } from './recording-journal';
 import type { RecordingSetup } from './recording-setup';
-import type { Checkpoint, InterruptionCause } from './recording-state';
+import type { CartLevel, Checkpoint, InterruptionCause } from './recording-state';
 import { isPossibleLoadWeight } from './unload-record';
 
 const CHECKPOINT_INTERVAL_MS = 3000;
+/** Rough ground moves a level by less than this weight plus this fraction of the load. */
+const MOVING_LEVEL_ERROR = { weightLb: 1500, loadFraction: 0.015 };
 
 export type Recovery = ReturnType<typeof createRecovery>;
 
 export function createRecovery(journal: RecordingJournal, createId: () => string) {
   // A restart is an interruption too.
   let interruptionCause: InterruptionCause | null = 'disconnect';
-  let stagedCheckpoint: Checkpoint | null = null;
+  let stagedReading: Checkpoint | null = null;
+  let hasPartialUnload = false;
 
-  /** Replaces the checkpoint with a prompt, if weight is missing. A null levelRawLb is an unknown level. */
-  function closeCheckpoint(cause: InterruptionCause, levelRawLb: number | null, thresholdLb: number): void {
+  /** Replaces the checkpoint with a prompt, if weight is missing. A null level is unknown. */
+  function closeCheckpoint(cause: InterruptionCause, level: CartLevel | null, thresholdLb: number): void {
     const { checkpoint, recoveryPrompts } = journal.state.getState();
     if (!checkpoint) return;
     journal.stageChanges({ checkpoint: null });
 
-    const { context, timeMs, rawLb, calibrationFactor } = checkpoint;
-    const missingLb = levelRawLb === null ? 0 : Math.round((rawLb - levelRawLb) * calibrationFactor);
+    const { context, timeMs, rawLb, calibrationFactor, isStartUnknown } = checkpoint;
+    const missingLb = level ? Math.round((rawLb - level.rawLb) * calibrationFactor) : 0;
+    const minChangeLb = Math.max(thresholdLb, checkpoint.isMoving || level?.isMoving ? getMovingErrorLb(rawLb) : 0);
     // After a mode switch the detector still has the active unload, and records it.
     const discardedLb = cause === 'modeSwitch' ? 0 : Math.round(checkpoint.unloadedLb);
     // A cart that was refilled meanwhile misses less than was seen to leave it.
-    const isPartial = missingLb < thresholdLb || missingLb <= discardedLb - thresholdLb;
-    const weightLb = isPartial ? discardedLb : missingLb;
+    const isEndUnknown = missingLb < minChangeLb || missingLb <= discardedLb - thresholdLb;
+    const weightLb = isEndUnknown ? discardedLb : missingLb;
     if (!isPossibleLoadWeight(weightLb)) return;
 
-    const prompt = { id: createId(), context, timeMs, cause, isPartial, weightLb };
+    const prompt = { id: createId(), context, timeMs, cause, isPartial: isStartUnknown || isEndUnknown, weightLb };
     journal.stageChanges({ recoveryPrompts: [...recoveryPrompts, prompt] });
+  }
+
+  /** Writes checkpoint every few seconds, and at once when reading starts an unload or moves by thresholdLb. */
+  function storeCheckpoint(checkpoint: Checkpoint | null, reading: Checkpoint | null, thresholdLb: number): void {
+    if (isCheckpointDue(stagedReading, reading, thresholdLb)) {
+      stagedReading = reading;
+      journal.stageChanges({ checkpoint });
+    } else {
+      journal.state.setState({ checkpoint });
+    }
   }
 
   function shiftStoredWeights(offsetLb: number): void {
@@ -67,20 +81,20 @@ export function createRecovery(journal: RecordingJournal, createId: () => string
     },
 
     /** Compares the frozen checkpoint with the cart's level. A manual start weight replaces the prompt. */
-    endInterruption(levelRawLb: number, { binding, settings }: RecordingSetup): void {
+    endInterruption(level: CartLevel, { binding, settings }: RecordingSetup): void {
       const { checkpoint, manualStart } = journal.state.getState();
       if (interruptionCause !== null && !manualStart) {
         // A device that took the cart over has recorded the weight that is missing.
         const isSameCart = binding.role === 'record' && binding.cart.id === checkpoint?.context.cartId;
-        closeCheckpoint(interruptionCause, isSameCart ? levelRawLb : null, settings.thresholdLb);
+        closeCheckpoint(interruptionCause, isSameCart ? level : null, settings.thresholdLb);
       }
       interruptionCause = null;
     },
 
     /** Ends a manual unload after a switch to auto mode, and asks about the part that the detector will not record. */
-    abandonManualUnload(baselineRawLb: number, thresholdLb: number): void {
+    abandonManualUnload(baseline: CartLevel, thresholdLb: number): void {
       journal.stageChanges({ manualStart: null });
-      closeCheckpoint('modeSwitch', baselineRawLb, thresholdLb);
+      closeCheckpoint('modeSwitch', baseline, thresholdLb);
     },
 
     /** Keeps the stored weights comparable with sample when its scale or basis differs from the previous sample's. */
@@ -99,15 +113,27 @@ export function createRecovery(journal: RecordingJournal, createId: () => string
       }
     },
 
-    /** Stores checkpoint every few seconds, and at once when an unload starts or the level moves by thresholdLb. */
     updateCheckpoint(checkpoint: Checkpoint | null, thresholdLb: number): void {
-      if (interruptionCause !== null) return;
-      if (isCheckpointDue(stagedCheckpoint, checkpoint, thresholdLb)) {
-        stagedCheckpoint = checkpoint;
-        journal.stageChanges({ checkpoint });
-      } else {
-        journal.state.setState({ checkpoint });
+      if (interruptionCause === null) storeCheckpoint(checkpoint, checkpoint, thresholdLb);
+    },
+
+    /**
+     * Adds an unload that was already flowing when the samples returned to the frozen checkpoint, so that neither an
+     * earlier refill nor a later interruption hides it. seenPart is null while no such flow is known.
+     */
+    trackPartialUnload(seenPart: Checkpoint | null, thresholdLb: number): void {
+      const isFirstCall = !hasPartialUnload;
+      hasPartialUnload = seenPart !== null;
+      if (!seenPart || interruptionCause === null) return;
+
+      if (isFirstCall && !isSameLoad(journal.state.getState().checkpoint, seenPart)) {
+        closeCheckpoint(interruptionCause, null, thresholdLb);
       }
+      const start = journal.state.getState().checkpoint ?? seenPart;
+      // A level that was measured during a fill lags it.
+      const rawLb = start.isMoving ? Math.max(start.rawLb, seenPart.rawLb) : start.rawLb;
+      const unloadedLb = (rawLb - seenPart.rawLb) * start.calibrationFactor + seenPart.unloadedLb;
+      storeCheckpoint({ ...start, rawLb, unloadedLb }, seenPart, thresholdLb);
     },
 
     acceptPrompt(promptId: string, weightLb: number): void {
@@ -118,6 +144,17 @@ export function createRecovery(journal: RecordingJournal, createId: () => string
       journal.stageUnload({ context, endedAtMs: timeMs, weightLb, isEstimated: true, measurement: null });
     },
   };
+}
+
+function getMovingErrorLb(rawLb: number): number {
+  return MOVING_LEVEL_ERROR.weightLb + MOVING_LEVEL_ERROR.loadFraction * Math.abs(rawLb);
+}
+
+/** False when the cart gained weight between earlier and the start of later. */
+function isSameLoad(earlier: Checkpoint | null, later: Checkpoint): boolean {
+  if (earlier?.context.cartId !== later.context.cartId) return false;
+  const remainingRawLb = earlier.rawLb - earlier.unloadedLb / earlier.calibrationFactor;
+  return later.rawLb - remainingRawLb < getMovingErrorLb(remainingRawLb);
 }
 
 function isCheckpointDue(stored: Checkpoint | null, next: Checkpoint | null, thresholdLb: number): boolean {

@@ -2,7 +2,8 @@ import { DEFAULT_CART_SETTINGS } from '@cartload/domain/entities/cart';
 
 import type { IndicatorFault, ScaleEvent, WeightSample } from '@/scale/scale-events';
 
-import type { ActiveUnload, DetectedUnload } from './detection/detector-types';
+import type { ActiveUnload, DetectedUnload, DetectorStatus } from './detection/detector-types';
+import { calculateRawWeightLb } from './detection/displayed-weight';
 import { createScaleEventDetector, type DetectionSettings } from './detection/scale-event-detector';
 
 /** Supported indicators send at least one frame a second. */
@@ -10,7 +11,7 @@ export const STALE_AFTER_MS = 3000;
 
 export const DEFAULT_DETECTION_SETTINGS: DetectionSettings = { ...DEFAULT_CART_SETTINGS, tareOffsetLb: 0 };
 
-export interface ScaleStatus {
+export interface ScaleStatus extends Pick<DetectorStatus, 'isBaselineMoving' | 'partialUnload'> {
   /** Null when the scale is disconnected, silent or reporting a fault. */
   sample: WeightSample | null;
   fault: IndicatorFault | null;
@@ -50,7 +51,7 @@ export function createScaleReader() {
     },
 
     getStatus(timeMs: number): ScaleStatus {
-      const { isStable, activeUnload, baselineWeightLb } = status;
+      const { isStable, activeUnload, baselineWeightLb, isBaselineMoving, partialUnload } = status;
       const freshEvent = lastEvent && timeMs - lastEvent.timeMs < STALE_AFTER_MS ? lastEvent : null;
       const sample = freshEvent?.type === 'weight' ? freshEvent : null;
       return {
@@ -58,8 +59,9 @@ export function createScaleReader() {
         fault: freshEvent?.type === 'fault' ? freshEvent.fault : null,
         isStable: isStable && sample !== null,
         detectedUnload: hasReachedThreshold ? activeUnload : null,
-        baselineRawLb:
-          baselineWeightLb === null ? null : (baselineWeightLb + settings.tareOffsetLb) / settings.calibrationFactor,
+        baselineRawLb: baselineWeightLb === null ? null : calculateRawWeightLb(baselineWeightLb, settings),
+        isBaselineMoving,
+        partialUnload,
         settings,
       };
     },

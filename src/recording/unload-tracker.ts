@@ -2,12 +2,13 @@
 import type { ScaleEvent, WeightSample } from '@/scale/scale-events';
 
 import type { DetectedUnload } from './detection/detector-types';
+import { calculateRawWeightLb } from './detection/displayed-weight';
 import type { LiveUnload } from './live-state';
 import { calculateManualUnloadLb, measureManualUnload } from './manual-unload';
 import type { MoistureSensor } from './moisture';
 import type { RecordingJournal } from './recording-journal';
 import type { RecordingSetup } from './recording-setup';
-import type { LoadContext } from './recording-state';
+import type { Checkpoint, LoadContext } from './recording-state';
 import type { Recovery } from './recovery';
 import type { SampleHistory } from './sample-history';
 import type { ScaleReader, ScaleStatus } from './scale-reader';
@@ -63,19 +64,39 @@ export function createUnloadTracker({ journal, reader, history, sensor, recovery
     if (context) stageMeasuredUnload(unload, context, calibrationFactor);
   }
 
+  function addSensorMoisture(context: LoadContext, timeMs: number): LoadContext {
+    return { ...context, moisturePct: sensor.getMoisturePct(timeMs) ?? context.moisturePct };
+  }
+
   function updateCheckpoint(status: ScaleStatus, timeMs: number): void {
     const { rawLb, calibrationFactor } = getManualStart() ?? { ...status.settings, rawLb: status.baselineRawLb };
     if (rawLb === null) return;
     const activeUnload = getActiveUnload(status);
     const context = getCurrentContext() ?? (activeUnload && history.findContext(timeMs));
     const checkpoint = context && {
-      context: { ...context, moisturePct: sensor.getMoisturePct(timeMs) ?? context.moisturePct },
+      context: addSensorMoisture(context, timeMs),
       timeMs,
       rawLb,
       calibrationFactor,
       unloadedLb: activeUnload?.unloadedLb ?? 0,
+      isMoving: getManualStart()?.isEstimated ?? status.isBaselineMoving,
+      isStartUnknown: false,
     };
     recovery.updateCheckpoint(checkpoint, status.settings.thresholdLb);
+  }
+
+  function describePartialUnload({ partialUnload, settings }: ScaleStatus, timeMs: number): Checkpoint | null {
+    const context = getCurrentContext();
+    if (!partialUnload || !context || getManualStart()) return null;
+    return {
+      context: addSensorMoisture(context, timeMs),
+      timeMs,
+      rawLb: calculateRawWeightLb(partialUnload.startWeightLb, settings),
+      calibrationFactor: settings.calibrationFactor,
+      unloadedLb: partialUnload.unloadedLb,
+      isMoving: true,
+      isStartUnknown: true,
+    };
   }
 
   function handleSample(sample: WeightSample, completedUnload: DetectedUnload | null): void {
@@ -88,9 +109,14 @@ export function createUnloadTracker({ journal, reader, history, sensor, recovery
     history.add({ timeMs, rawLb, context: getCurrentContext(), isRecording: isAutoMode || getManualStart() !== null });
     if (completedUnload) handleDetectedUnload(completedUnload, status.settings.calibrationFactor);
 
-    if (status.baselineRawLb === null) return;
-    recovery.endInterruption(status.baselineRawLb, setup);
-    if (isAutoMode && getManualStart()) recovery.abandonManualUnload(status.baselineRawLb, setup.settings.thresholdLb);
+    const { thresholdLb } = setup.settings;
+    if (status.baselineRawLb === null) {
+      recovery.trackPartialUnload(isAutoMode ? describePartialUnload(status, timeMs) : null, thresholdLb);
+      return;
+    }
+    const baseline = { rawLb: status.baselineRawLb, isMoving: status.isBaselineMoving };
+    recovery.endInterruption(baseline, setup);
+    if (isAutoMode && getManualStart()) recovery.abandonManualUnload(baseline, thresholdLb);
     updateCheckpoint(status, timeMs);
   }
 
@@ -117,7 +143,7 @@ export function createUnloadTracker({ journal, reader, history, sensor, recovery
       const { timeMs, rawLb } = status.sample;
       const { calibrationFactor, tareOffsetLb } = getSetup().settings;
       const manualStart = { context, timeMs, rawLb, calibrationFactor, tareOffsetLb, isEstimated: !status.isStable };
-      recovery.endInterruption(rawLb, getSetup());
+      recovery.endInterruption({ rawLb, isMoving: !status.isStable }, getSetup());
       journal.stageChanges({ manualStart });
       updateCheckpoint(status, timeMs);
     },

@@ -32,6 +32,10 @@ export interface DetectorStatus {
   activeUnload: ActiveUnload | null;
   /** The averaged weight that no record accounts for yet; the start weight during an unload. Null until known. */
   baselineWeightLb: number | null;
+  /** baselineWeightLb was measured while the cart moved. */
+  isBaselineMoving: boolean;
+  /** An unload that was already flowing when the samples began. It is never completed, because its start is unknown. */
+  partialUnload: ActiveUnload | null;
 }
 
 /** A deterministic state machine. It reads time only from the samples. */

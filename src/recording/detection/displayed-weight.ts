@@ -10,3 +10,7 @@ export function calculateDisplayedWeightLb(
   // Adding 0 converts -0, which a number formatter prints with its sign.
   return Math.round(rawLb * calibrationFactor - tareOffsetLb) + 0;
 }
+
+export function calculateRawWeightLb(weightLb: number, { calibrationFactor, tareOffsetLb }: WeightAdjustment): number {
+  return (weightLb + tareOffsetLb) / calibrationFactor;
+}

@@ -21,7 +21,7 @@ const RAMP_FIT_DROP_LB = 2000;
 /** The fitted range depends on the level, and the level on the fit. The two agree after this many passes. */
 const RAMP_FIT_PASS_COUNT = 3;
 /** Load transfer at the hitch lasts a few seconds, so it cancels only over this duration. */
-const LONG_LEVEL_SECONDS = 12;
+export const LONG_LEVEL_SECONDS = 12;
 /** Longer than any decline takes to be confirmed, or to be found complete. */
 const SEARCH_SECONDS = 90;
 /** Under half the flow of the slowest auger, and above the trend that ordinary ground produces. */
@@ -43,13 +43,18 @@ function isParked(window: WeightPoint[]): boolean {
   return window.length === LEVEL_SECONDS && calculateRangeLb(window) <= PARKED_RANGE_LB;
 }
 
-function isFilling(points: WeightPoint[]): boolean {
+export function isFilling(points: WeightPoint[]): boolean {
   return -fitLine(points).flowLbPerSecond > MIN_FILL_LB_PER_SECOND;
 }
 
 export function measureCurrentLevel(averages: WeightPoint[]): Level {
   const window = averages.slice(-LEVEL_SECONDS);
   return calculateLevel(window, isParked(window) ? 'parked' : 'moving');
+}
+
+export function findParkedLevel(points: WeightPoint[]): Level | null {
+  const parkedWindow = windowed(points, LEVEL_SECONDS).findLast(isParked);
+  return parkedWindow ? calculateLevel(parkedWindow, 'parked') : null;
 }
 
 /** Returns up to count points that end at lastIndex, and at least the first point. */
@@ -79,18 +84,26 @@ function isSpike({ weightLb }: WeightPoint, index: number, points: WeightPoint[]
   return sides.every((side) => side.some((neighbor) => weightLb - neighbor.weightLb > MIN_SPIKE_LB));
 }
 
+/** The highest of nearbyPoints, up to the weight that the fill can have reached. Anything above that is a bounce. */
+function measureTurningPoint(nearbyPoints: WeightPoint[], fillPoints: WeightPoint[]): Level {
+  const peak = maxBy(nearbyPoints, ({ weightLb }) => weightLb)!;
+  const fillLbPerSecond = -fitLine(fillPoints).flowLbPerSecond;
+  const filledLb = calculateMedianLb(nearbyPoints) + (fillLbPerSecond * nearbyPoints.length) / 2;
+  return calculateLevel([{ ...peak, weightLb: Math.min(peak.weightLb, filledLb) }], 'moving');
+}
+
 function measureLevelBeforeRamp(allPoints: WeightPoint[], transitionSeconds: number): Level {
   const points = allPoints.filter((point, index) => !isSpike(point, index, allPoints));
   const rampIndex = findRampStartIndex(points);
   const nearbyPoints = takePointsUntil(points, rampIndex, LONG_LEVEL_SECONDS);
-  const parkedWindow = windowed(nearbyPoints, LEVEL_SECONDS).findLast(isParked);
-  if (parkedWindow) return calculateLevel(parkedWindow, 'parked');
+  const parkedLevel = findParkedLevel(nearbyPoints);
+  if (parkedLevel) return parkedLevel;
 
   // When a fill adjoins the unload there is no level to average, only the turning point.
   const shortLevelPoints = takePointsUntil(points, rampIndex - transitionSeconds, LEVEL_SECONDS);
-  if ([shortLevelPoints, nearbyPoints, takePointsUntil(points, rampIndex, FILL_SECONDS)].every(isFilling)) {
-    return calculateLevel([maxBy(nearbyPoints, ({ weightLb }) => weightLb)!], 'moving');
-  }
+  const fillPoints = takePointsUntil(points, rampIndex, FILL_SECONDS);
+  if ([shortLevelPoints, nearbyPoints, fillPoints].every(isFilling))
+    return measureTurningPoint(nearbyPoints, fillPoints);
 
   const level = calculateLevel(takePointsUntil(points, rampIndex - transitionSeconds, LONG_LEVEL_SECONDS), 'moving');
   return { ...level, weightLb: Math.round((level.weightLb + calculateMedianLb(shortLevelPoints)) / 2) };

@@ -1,7 +1,7 @@
 import type { IndicatorFault, ScaleEvent, WeightSample } from '@/scale/scale-events';
 
 import type { DetectedUnload, DetectorStatus } from './detector-types';
-import { calculateDisplayedWeightLb, type WeightAdjustment } from './displayed-weight';
+import { calculateDisplayedWeightLb, calculateRawWeightLb, type WeightAdjustment } from './displayed-weight';
 import { createUnloadDetector } from './unload-detector';
 
 export interface DetectionSettings extends WeightAdjustment {
@@ -49,7 +49,7 @@ export function createScaleEventDetector(initialSettings: DetectionSettings): Sc
       const { calibrationFactor, tareOffsetLb } = settings;
       if (nextSettings.calibrationFactor !== calibrationFactor || nextSettings.tareOffsetLb !== tareOffsetLb) {
         detector.convertWeights((weightLb) =>
-          calculateDisplayedWeightLb((weightLb + tareOffsetLb) / calibrationFactor, nextSettings),
+          calculateDisplayedWeightLb(calculateRawWeightLb(weightLb, settings), nextSettings),
         );
       }
       detector.setThreshold(nextSettings.thresholdLb);

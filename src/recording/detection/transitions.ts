@@ -7,14 +7,22 @@ import {
   hasTraveled,
   HOLD_SECONDS,
 } from './flow-rules';
-import { measureCurrentLevel, measureEndLevel, measureStartLevel, type Level } from './levels';
+import {
+  findParkedLevel,
+  isFilling,
+  LONG_LEVEL_SECONDS,
+  measureCurrentLevel,
+  measureEndLevel,
+  measureStartLevel,
+  type Level,
+} from './levels';
 import { STABLE_DURATION_MS } from './stability';
 import { calculateMedianLb, type WeightPoint } from './statistics';
 import type { WeightHistory } from './weight-history';
 
 export type DetectorState =
-  /** No level has held since the reset, so grain may be flowing from an unknown start weight. */
-  | { phase: 'initial'; baseline: null }
+  /** No level has held since the reset. baseline is the first weight of a decline that began earlier, if any. */
+  | { phase: 'initial'; baseline: Level | null }
   /** baseline is the last level, until a fill or its age invalidates it. */
   | { phase: 'idle'; baseline: Level | null }
   | { phase: 'unloading'; baseline: Level };
@@ -27,9 +35,9 @@ export interface Transition {
 /** The smallest drop that cannot be the error of a level of each kind. */
 const MIN_DROPS_LB: Record<Level['kind'], number> = { stable: 0, parked: 500, moving: 2000 };
 /** A level measured at walking pace is this accurate, so a larger change is grain. */
-const MIN_LEVEL_CHANGE_LB = 500;
+export const MIN_LEVEL_CHANGE_LB = 500;
 /** The median over this duration ignores bounce, and the start of a decline that is not yet confirmed. */
-const MEDIAN_SECONDS = 20;
+export const MEDIAN_SECONDS = 20;
 /** Rough ground moves that median by less than this, so a larger change is grain. */
 const MIN_MEDIAN_CHANGE_LB = 2500;
 /** An estimated baseline lasts long enough to start an unload that follows directly. Later, a new average is better. */
@@ -116,6 +124,15 @@ function hasDroppedAtRest(baseline: Level, current: Level, { averages, recentSam
   return recentSamples.at(-1)!.weightLb <= maxWeightLb && hasRemainedAtRest(getPointsSince(recentSamples, baseline));
 }
 
+function handleInitialAverage(declineStart: Level | null, averages: WeightPoint[]): DetectorState {
+  const current = measureCurrentLevel(averages);
+  // Load transfer at the hitch can cancel a slow auger's flow for a few seconds.
+  const isConclusive = current.kind === 'parked' || averages.length >= LONG_LEVEL_SECONDS || isFilling(averages);
+  if (isConclusive && hasFlowStopped(averages, 0)) return { phase: 'idle', baseline: current };
+  const isNewDecline = !declineStart && hasSustainedDecline(averages);
+  return { phase: 'initial', baseline: isNewDecline ? measureStartLevel(averages) : declineStart };
+}
+
 function handleIdleAverage(baseline: Level | null, history: WeightHistory): DetectorState {
   const { averages } = history;
   const current = measureCurrentLevel(averages);
@@ -131,6 +148,12 @@ function handleIdleAverage(baseline: Level | null, history: WeightHistory): Dete
   return { phase: 'idle', baseline: updateBaseline(baseline, current, averages) };
 }
 
+/** The bounce of a cart that drives off is larger than a small unload, whose end shows only before it. */
+function findLevelBeforeDeparture(points: WeightPoint[]): Level | null {
+  const bounceIndex = points.findIndex((_point, index) => hasBounced(points.slice(index, index + 2)));
+  return findParkedLevel(points.slice(0, bounceIndex));
+}
+
 function handleUnloadingAverage(start: Level, averages: WeightPoint[], thresholdLb: number): Transition {
   const points = getPointsSince(averages, start);
   const dropLb = start.weightLb - points.at(-1)!.weightLb;
@@ -139,9 +162,9 @@ function handleUnloadingAverage(start: Level, averages: WeightPoint[], threshold
   const hasLevelHeld = points.length >= HOLD_SECONDS && hasFlowStopped(points, dropLb / points.length);
   if (!hasWeightReturned && !hasLevelHeld) return { state: { phase: 'unloading', baseline: start } };
 
-  const end = measureEndLevel(points);
-  const isTransient = end.kind === 'moving' && !hasMedianDropped;
-  if (isTransient || !isRecordable(start, end, thresholdLb)) {
+  const measured = measureEndLevel(points);
+  const end = measured.kind === 'moving' && !hasMedianDropped ? findLevelBeforeDeparture(points) : measured;
+  if (!end || !isRecordable(start, end, thresholdLb)) {
     return { state: { phase: 'idle', baseline: start.kind === 'stable' ? start : null } };
   }
   return { state: { phase: 'idle', baseline: end }, unload: { start, end } };
@@ -151,9 +174,7 @@ export function handleAverage(state: DetectorState, history: WeightHistory, thre
   const { averages } = history;
   switch (state.phase) {
     case 'initial':
-      return {
-        state: hasFlowStopped(averages, 0) ? { phase: 'idle', baseline: measureCurrentLevel(averages) } : state,
-      };
+      return { state: handleInitialAverage(state.baseline, averages) };
     case 'idle':
       return { state: handleIdleAverage(state.baseline, history) };
     case 'unloading':

@@ -1,18 +1,12 @@
 // Finds unloads in a stream of weights: exactly between two stable weights, and by estimate when the cart is moving.
 // This file prepares the samples and reports the results; transitions.ts decides. See docs/unload-detection.md.
+import { describeBaseline } from './baseline-status';
 import type { ActiveUnload, DetectedUnload, UnloadDetector } from './detector-types';
 import { LEVEL_SECONDS, type Level } from './levels';
 import { createSampleClock } from './sample-clock';
 import { advanceStabilityWindow, isWindowStable } from './stability';
 import { calculateMedianLb, fitLine, type WeightPoint } from './statistics';
-import {
-  calculateRecentMedianLb,
-  getPointsSince,
-  handleAverage,
-  handleStableSample,
-  type DetectorState,
-  type Transition,
-} from './transitions';
+import { getPointsSince, handleAverage, handleStableSample, type DetectorState, type Transition } from './transitions';
 import { createWeightCurve } from './weight-curve';
 import { appendSample, createWeightHistory, getLiveWeightLb, restartAverages } from './weight-history';
 
@@ -73,8 +67,8 @@ export function createUnloadDetector(initialThresholdLb: number): UnloadDetector
     getStatus: () => ({
       isStable,
       activeUnload: state.phase === 'unloading' ? describeActiveUnload(state.baseline) : null,
-      baselineWeightLb:
-        state.phase === 'initial' ? null : (state.baseline?.weightLb ?? calculateRecentMedianLb(history.averages)),
+      ...describeBaseline(state, history.averages),
+      partialUnload: state.phase === 'initial' && state.baseline ? describeActiveUnload(state.baseline) : null,
     }),
     setThreshold(nextThresholdLb) {
       thresholdLb = nextThresholdLb;
