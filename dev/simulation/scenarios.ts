@@ -18,7 +18,7 @@ export const SCENARIO_NAMES = [
 ] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
-function createCart(name: ScenarioName, capacityLb: number, random: Random): SimulatedCart {
+export function createCart(name: ScenarioName, capacityLb: number, random: Random): SimulatedCart {
   const isRough = name === 'rough-field' || name === 'no-unload';
   const sampleIntervalMs = random.pickItem(name === 'slow-auger' ? [500, 1000] : [100, 200, 250, 500]);
   return {
@@ -38,7 +38,7 @@ function createCart(name: ScenarioName, capacityLb: number, random: Random): Sim
 }
 
 /** The phases from one empty cart to the next. */
-function createCycle(name: ScenarioName, capacityLb: number, random: Random): CartPhase[] {
+export function createCycle(name: ScenarioName, capacityLb: number, random: Random): CartPhase[] {
   const loadLb = capacityLb * random.getUniform(0.7, 1);
   const createHold = (motion: CartMotion, minSeconds: number, maxSeconds: number): CartPhase => ({
     type: 'hold',
