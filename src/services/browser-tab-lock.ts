@@ -1,10 +1,10 @@
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 
 import type { TabLock } from './tab-lock';
 
 const LOCK_NAME = 'cartload-database';
-/** After a reload, the previous page releases the lock a moment after this one has started. */
-const ACQUIRE_TIMEOUT_MS = 1000;
+/** How long an unloading page may keep the lock. After a reload, the new page can start within that time. */
+const UNLOAD_DURATION_MS = 500;
 
 export function createBrowserTabLock(): TabLock {
   const channel = new BroadcastChannel(LOCK_NAME);
@@ -12,13 +12,14 @@ export function createBrowserTabLock(): TabLock {
   let isHandingOver = false;
 
   function requestLock(options: LockOptions): Promise<boolean> {
-    return new Promise((resolve) => {
-      function holdUntilUnload() {
+    return new Promise((resolve, reject) => {
+      function holdUntilUnload(lock: Lock | null) {
+        if (!lock) return resolve(false);
         isHeld = true;
         resolve(true);
         return new Promise(noop);
       }
-      navigator.locks.request(LOCK_NAME, options, holdUntilUnload).catch(() => resolve(false));
+      navigator.locks.request(LOCK_NAME, options, holdUntilUnload).catch(reject);
     });
   }
 
@@ -28,11 +29,15 @@ export function createBrowserTabLock(): TabLock {
     // The SQLite worker closes its files only when the page unloads.
     location.reload();
     // The user can cancel the reload to keep a half-filled form.
-    setTimeout(() => (isHandingOver = false), ACQUIRE_TIMEOUT_MS);
+    setTimeout(() => (isHandingOver = false), UNLOAD_DURATION_MS);
   });
 
   return {
-    tryAcquire: async () => isHeld || requestLock({ signal: AbortSignal.timeout(ACQUIRE_TIMEOUT_MS) }),
+    async tryAcquire() {
+      if (isHeld || (await requestLock({ ifAvailable: true }))) return true;
+      await delay(UNLOAD_DURATION_MS);
+      return requestLock({ ifAvailable: true });
+    },
 
     async takeOver() {
       // Requested first, so that the other tab cannot regain the lock after its reload.

@@ -60,6 +60,7 @@ export function SeasonCard({ fieldTotals, dayTotals }: SeasonCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: spacing.xl },
-  total: { flexGrow: 1, flexShrink: 1 },
-  figure: { minWidth: 128, gap: 2, padding: spacing.lg, borderRadius: radii.card },
+  // The figures grow noticeably only once they wrap to a line of their own.
+  total: { flexGrow: 100, flexShrink: 1 },
+  figure: { flexGrow: 1, minWidth: 128, gap: 2, padding: spacing.lg, borderRadius: radii.card },
 });
