@@ -121,6 +121,7 @@ const useStyles = createStyles(({ colors }) => ({
   floatingClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   floatingLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   floatingColumn: { flex: 1, pointerEvents: 'box-none' },
-  desktopFooter: { width: 360, alignSelf: 'flex-end', gap: spacing.sm },
+  // Lines up with the second of TwoColumns.
+  desktopFooter: { width: '50%', alignSelf: 'flex-end', gap: spacing.sm, paddingLeft: spacing.xl / 2 },
   footer: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.background },
 }));
