@@ -33,6 +33,8 @@ export const HOLD_SECONDS = 24;
 const STOPPED_FLOW_FRACTION = 0.1;
 /** A parked cart shows a nearly closed gate as a line too straight for ground to produce. */
 const SLOW_FLOW_RULE = { seconds: 12, minFlowLbPerSecond: 6, maxResidualLb: 25 };
+/** Too little to confirm a slow auger, but enough to doubt a stable weight. */
+const SUSPECTED_DECLINE_RULE = { seconds: 16, minFlowLbPerSecond: 55, maxResidualLb: 150 };
 
 function matchesRule(averages: WeightPoint[], rule: typeof SLOW_FLOW_RULE): boolean {
   if (averages.length < rule.seconds) return false;
@@ -42,6 +44,10 @@ function matchesRule(averages: WeightPoint[], rule: typeof SLOW_FLOW_RULE): bool
 
 export function hasSustainedDecline(averages: WeightPoint[]): boolean {
   return DECLINE_RULES.some((rule) => matchesRule(averages, rule));
+}
+
+export function hasSuspectedDecline(averages: WeightPoint[]): boolean {
+  return matchesRule(averages, SUSPECTED_DECLINE_RULE);
 }
 
 export function hasBounced(points: WeightPoint[]): boolean {

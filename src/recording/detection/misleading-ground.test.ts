@@ -39,6 +39,15 @@ test('after a reset, a few seconds in which ground cancels a slow flow are not a
   expect(getBaselineLb()).toBeNull();
 });
 
+test('a stable weight early in a slow unload does not discard the drop before it', () => {
+  driveCart(30_000, 30_000, 80, 100);
+  driveCart(30_000, 28_500, 18, 180);
+  driver.holdWeight(28_400, 3400);
+  driveCart(28_100, 20_000, 100, 100);
+  driver.holdWeight(20_000);
+  expect(driver.getUnloadWeightsLb()).toEqual([expect.closeTo(10_000, -3)]);
+});
+
 test('a small unload is recorded when the cart drives off before its last digit settles', () => {
   driver.holdWeight(90_000);
   driver.rampWeight(88_800, 5000);

@@ -2,6 +2,7 @@
 // This file prepares the samples and reports the results; transitions.ts decides. See docs/unload-detection.md.
 import { describeBaseline } from './baseline-status';
 import type { ActiveUnload, DetectedUnload, UnloadDetector } from './detector-types';
+import { hasSuspectedDecline } from './flow-rules';
 import { LEVEL_SECONDS, type Level } from './levels';
 import { createSampleClock } from './sample-clock';
 import { advanceStabilityWindow, isWindowStable } from './stability';
@@ -56,7 +57,9 @@ export function createUnloadDetector(initialThresholdLb: number): UnloadDetector
       isStable = isWindowStable(stabilityWindow);
 
       const hasNewAverage = appendSample(history, sample);
-      if (!isStable) return hasNewAverage ? applyTransition(handleAverage(state, history, thresholdLb)) : null;
+      // Ground can cancel a slow flow for 3 s. Without a baseline, that level would discard the drop before it.
+      const isLevel = isStable && (state.baseline !== null || !hasSuspectedDecline(history.averages));
+      if (!isLevel) return hasNewAverage ? applyTransition(handleAverage(state, history, thresholdLb)) : null;
 
       // The first samples of a slow flow still count as stable, and the median ignores them.
       const stablePoint = { elapsedMs, weightLb: Math.round(calculateMedianLb(stabilityWindow)) };
