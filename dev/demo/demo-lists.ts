@@ -1,3 +1,5 @@
+import { SQUARE_METERS_PER_ACRE } from '@cartload/domain/units';
+
 const CORN = 'crop-corn';
 const SOYBEANS = 'crop-soybeans';
 const OWNED = { landlordName: '', landlordSharePct: null };
@@ -94,7 +96,6 @@ export const DEMO_CARTS = [
 
 const METERS_PER_DEGREE_LAT = 111_060;
 const METERS_PER_DEGREE_LON = 82_850;
-const SQUARE_METERS_PER_ACRE = 4046.86;
 /** Half a mile, the side of a quarter section. */
 const FIELD_WIDTH_M = 805;
 

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@cartload/domain/durations';
 import {
   EMPTY_TRANSACTION_DETAILS,
   RECORDED_CURVE_POINT_COUNT,
@@ -31,8 +32,8 @@ function createLoadTimesMs(random: Random, transactionCount: number, earliestMs:
   return range(transactionCount)
     .map(() => {
       const hourOfDay = random.getUniform(4.5, 11) + random.getUniform(4.5, 11.5);
-      const timeMs = random.pickItem(dayStartsMs) + hourOfDay * 3_600_000;
-      return Math.max(earliestMs, timeMs > now.valueOf() ? timeMs - 86_400_000 : timeMs);
+      const timeMs = random.pickItem(dayStartsMs) + hourOfDay * HOUR_MS;
+      return Math.max(earliestMs, timeMs > now.valueOf() ? timeMs - DAY_MS : timeMs);
     })
     .sort((left, right) => left - right);
 }

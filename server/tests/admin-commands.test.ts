@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
+
 import { addDevice, createOwner, pullPage } from '../../tests/support/server-clients';
-import { advanceClock, describeOnBothStores, MINUTE_MS } from '../../tests/support/server-suite';
+import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
 import { runAdminCommand } from '../src/admin-commands';
 
 describeOnBothStores('administration', (server) => {

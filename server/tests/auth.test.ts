@@ -1,7 +1,9 @@
+import { DAY_MS, MINUTE_MS } from '@cartload/domain/durations';
+
 import { createRouteCaller } from '../../dev/server/injected-client';
 import { createStandInIdToken } from '../../dev/test-logins';
 import { addDevice, createOwner, pullPage } from '../../tests/support/server-clients';
-import { advanceClock, DAY_MS, describeOnBothStores, MINUTE_MS } from '../../tests/support/server-suite';
+import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
 import { createSessionTokens } from '../src/services/session-tokens';
 
 const UNAUTHENTICATED = { statusCode: 401, code: 'unauthenticated' };

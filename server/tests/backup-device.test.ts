@@ -1,7 +1,9 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
+
 import { setLicenseCount } from '../../dev/server/injected-client';
 import { addDevice, createOwner, pullEntity, pullPage, pushBatch } from '../../tests/support/server-clients';
 import { buildField, buildTransaction, editRecord } from '../../tests/support/server-records';
-import { advanceClock, describeOnBothStores, MINUTE_MS } from '../../tests/support/server-suite';
+import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
 
 const getAccess = async (client) => (await client.callRoute('getAccount')).device.access;
 

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@cartload/domain/durations';
+
 import { createRouteCaller } from '../../dev/server/injected-client';
 import { createStandInReceipt } from '../../dev/test-logins';
 import { createAppStoreSigner } from '../../tests/support/server-app-store';
 import { addDevice, createOwner } from '../../tests/support/server-clients';
-import { advanceClock, DAY_MS, describeOnBothStores } from '../../tests/support/server-suite';
+import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
 import { createAppStoreVerifier } from '../src/verifiers/app-store-verifier';
 
 const APP = { bundleId: 'com.cartload.app', appAppleId: 1234 };

@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
+
 import { createTeam, pullEntity, pullPage, pushBatch } from '../../tests/support/server-clients';
 import { buildCart, editRecord, LIVE_READING } from '../../tests/support/server-records';
-import { advanceClock, describeOnBothStores, MINUTE_MS } from '../../tests/support/server-suite';
+import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
 
 const params = { id: 'cart-2' };
 

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@cartload/domain/durations';
 import { range } from 'es-toolkit';
 
 import { setLicenseCount } from '../../dev/server/injected-client';
@@ -10,7 +11,7 @@ import {
   pushBatch,
 } from '../../tests/support/server-clients';
 import { buildField, buildTransaction } from '../../tests/support/server-records';
-import { advanceClock, DAY_MS, describeOnBothStores, MINUTE_MS } from '../../tests/support/server-suite';
+import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
 
 const joinTeam = (client, code) => client.callRoute('joinTeam', { body: { code } });
 

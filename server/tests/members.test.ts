@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
+
 import { addTeamMember, setLicenseCount } from '../../dev/server/injected-client';
 import {
   createMember,
@@ -8,7 +10,7 @@ import {
   pushBatch,
 } from '../../tests/support/server-clients';
 import { buildCart, buildField, buildTransaction, LIVE_READING } from '../../tests/support/server-records';
-import { advanceClock, describeOnBothStores, MINUTE_MS } from '../../tests/support/server-suite';
+import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
 
 const removeMember = (client, removed) => client.callRoute('removeMember', { params: { uid: removed.account.uid } });
 

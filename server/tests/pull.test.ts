@@ -1,4 +1,5 @@
 import { MAX_BATCH_RECORD_COUNT } from '@cartload/domain/api/sync';
+import { MINUTE_MS } from '@cartload/domain/durations';
 import { ENTITY_NAMES } from '@cartload/domain/entities/registry';
 import { range } from 'es-toolkit';
 
@@ -7,7 +8,7 @@ import { createRandom } from '../../dev/random';
 import { pushAllRecords } from '../../dev/server/injected-client';
 import { createOwner, pullAllPages, pullEntity, pullPage, pushBatch } from '../../tests/support/server-clients';
 import { buildField, buildTransaction, editRecord } from '../../tests/support/server-records';
-import { advanceClock, describeOnBothStores, MINUTE_MS } from '../../tests/support/server-suite';
+import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
 
 /** What 200 kbit/s carries in 9 of the timeout's 10 s. */
 const SLOW_LINK_BYTE_COUNT = (200_000 / 8) * 9;

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@cartload/domain/durations';
+
 import { insertTransaction } from '../../tests/support/records';
 import {
   dropRequest,
@@ -18,7 +20,7 @@ beforeEach(async () => {
 });
 
 function expireSessionToken() {
-  jest.setSystemTime(Date.now() + 2 * 3_600_000);
+  jest.setSystemTime(Date.now() + 2 * HOUR_MS);
 }
 
 function revokeSession() {

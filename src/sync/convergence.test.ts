@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@cartload/domain/durations';
 import { maxBy, omit, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 
@@ -17,7 +18,6 @@ import {
 import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
 
-const DAY_MS = 86_400_000;
 const fixture = setUpSyncFixture();
 
 // The clock stands still otherwise, so equal offsets produce ties.
@@ -25,7 +25,7 @@ const changeArbitrary = fc.record({
   kind: fc.constantFrom('insert', 'edit', 'edit', 'delete'),
   recordIndex: fc.nat(3),
   weightLb: fc.integer({ min: 1, max: 60_000 }),
-  clockOffsetMs: fc.constantFrom(0, 0, 1, -3_600_000, 3_600_000, -400 * DAY_MS, 400 * DAY_MS),
+  clockOffsetMs: fc.constantFrom(0, 0, 1, -HOUR_MS, HOUR_MS, -400 * DAY_MS, 400 * DAY_MS),
 });
 
 const requestArbitrary = fc.record({

@@ -2,9 +2,6 @@ import { afterAll, afterEach, beforeAll, describe, jest } from '@jest/globals';
 
 import { startMemoryServer, startPostgresServer, type TestServer } from './server';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 86_400_000;
-
 const SERVER_STARTERS = { 'in memory': startMemoryServer, 'on PostgreSQL': startPostgresServer };
 
 /** Declares the tests of declareTests once per store. They share one server, which is set before the first test. */

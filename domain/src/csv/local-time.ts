@@ -1,4 +1,5 @@
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../durations';
+
 /** Time zones change their UTC offset only at multiples of this interval. */
 const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
 const OFFSET_PATTERN = /GMT([+-])(\d\d):(\d\d)/;

@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '@cartload/domain/durations';
 
 export function getCurrentTimestamp(): string {
   return new Date().toISOString();

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, type Invite } from '@cartload/domain/api/team';
+import { MINUTE_MS } from '@cartload/domain/durations';
 import { getNextTimestamp } from '@cartload/domain/entities/common';
 import { range } from 'es-toolkit';
 
@@ -17,7 +18,7 @@ const INVITE_LIFETIME_DAYS = 7;
 /** Bounds the chance that a guess matches one of a farm's codes. */
 const MAX_OPEN_INVITE_COUNT = 50;
 const MAX_JOIN_ATTEMPT_COUNT = 10;
-const JOIN_WINDOW_MS = 15 * 60_000;
+const JOIN_WINDOW_MS = 15 * MINUTE_MS;
 const INVALID_INVITE_MESSAGE = 'code is unknown, expired or used';
 
 function isOpenInvite(invite: StoredInvite): boolean {

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@cartload/domain/durations';
 import { OLDEST_TIMESTAMP } from '@cartload/domain/entities/common';
 import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
 
@@ -6,9 +7,9 @@ import { transactions } from '../schema';
 import { findRecord, matchLiveRecords, upsertRecord } from './records';
 
 /** Another cart's clock can be this far ahead. A load dated later than that is not on the truck now. */
-const MAX_CLOCK_SKEW_MS = 2 * 60_000;
+const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
 /** Longer than a loaded truck waits out rain. Older loads have left it, even if nobody pressed Empty. */
-const MAX_LOAD_AGE_MS = 21 * 24 * 60 * 60_000;
+const MAX_LOAD_AGE_MS = 21 * DAY_MS;
 
 export interface TruckLoad {
   truckId: string;

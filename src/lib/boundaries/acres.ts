@@ -1,3 +1,4 @@
+import { SQUARE_METERS_PER_ACRE } from '@cartload/domain/units';
 import { area } from '@turf/area';
 import { bbox } from '@turf/bbox';
 import { round } from 'es-toolkit';
@@ -5,7 +6,6 @@ import type { MultiPolygon } from 'geojson';
 
 import { formatNumber } from '../format-number';
 
-const SQUARE_METERS_PER_ACRE = 4046.8564224;
 const SPHERE_RADIUS_M = 6_371_008.8;
 const WGS84_POLAR_RADIUS_M = 6_356_752.3;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669438;

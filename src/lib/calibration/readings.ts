@@ -1,4 +1,5 @@
 // A pair of stable raw weights, before and after a change. Raw weights stay valid through a tare or a new factor.
+import { HOUR_MS } from '@cartload/domain/durations';
 import { isNotNil, median } from 'es-toolkit';
 
 import type { Recorder } from '@/recording/recorder';
@@ -7,7 +8,7 @@ import type { WeightSample } from '@/scale/scale-events';
 import type { CartMeasurement } from './factor';
 
 /** An older first reading is from an abandoned attempt, and the scale's zero may have drifted since. */
-export const MAX_READING_INTERVAL_MS = 3_600_000;
+export const MAX_READING_INTERVAL_MS = HOUR_MS;
 const MEDIAN_WINDOW_MS = 2000;
 const MEDIAN_POINT_COUNT = 10;
 

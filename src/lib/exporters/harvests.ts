@@ -2,6 +2,7 @@ import type { CsvTransaction } from '@cartload/domain/csv/transactions-csv';
 import type { Crop } from '@cartload/domain/entities/lists';
 import { getFieldSeasonTerms } from '@cartload/domain/field-season';
 import { getSeasonYear, type TimeRange } from '@cartload/domain/season';
+import { SQUARE_METERS_PER_ACRE } from '@cartload/domain/units';
 import { compact, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { MultiPolygon } from 'geojson';
 
@@ -13,8 +14,6 @@ import { assertLoadCount } from '@/lib/reports/export-limit';
 
 /** A file is built in memory, and an ADAPT file of maxLoadCount loads is about 20 MB. */
 export const FARM_SOFTWARE_LIMIT = { maxLoadCount: 20_000, advice: 'Choose fewer dates and export them in turn.' };
-
-const SQUARE_METERS_PER_ACRE = 4046.8564224;
 
 export interface ExportedField {
   id: string;

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
 import type { TimeRange } from '@cartload/domain/season';
 import dayjs from 'dayjs';
 import { groupBy, keyBy, range as createRange, sumBy } from 'es-toolkit';
@@ -7,7 +8,6 @@ import { listIntervalSums, type IntervalSum } from '@/db/repositories/interval-s
 import type { CropWeight } from '@/lib/totals/weight-total';
 import { formatDayParam } from '@/lib/transactions/filter-params';
 
-const MINUTE_MS = 60_000;
 /** Over more calendar days than this, the days without loads would leave the other bars too narrow to read. */
 const MAX_FILLED_DAY_COUNT = 62;
 

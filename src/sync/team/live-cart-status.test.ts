@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@cartload/domain/durations';
+
 import { formatLastSeen, getLiveCartStatus } from './live-cart-status';
 
 const SEEN_AT = new Date(2020, 9, 14, 14, 40);
@@ -17,7 +19,7 @@ test.each([
   [5000, 'Seen just now'],
   [6000, 'Last seen 6 s ago'],
   [150_000, 'Last seen 2 min ago'],
-  [3_600_000, 'Last seen Oct 14, 2020, 2:40 PM'],
+  [HOUR_MS, 'Last seen Oct 14, 2020, 2:40 PM'],
 ])('formats an age of %i ms as "%s"', (ageMs, expected) => {
   expect(formatLastSeen(CART.lastSeenAt, SEEN_AT.getTime() + ageMs)).toBe(expected);
 });

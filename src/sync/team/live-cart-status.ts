@@ -1,12 +1,11 @@
 import type { LiveCart } from '@cartload/domain/api/carts';
+import { HOUR_MS, MINUTE_MS } from '@cartload/domain/durations';
 
 import { formatDayAndTime } from '@/lib/format-date';
 
 /** The age that a reading can reach between one report and one poll. */
 const MAX_CURRENT_AGE_MS = 5000;
 const OFFLINE_AFTER_MS = 10_000;
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 export type LiveCartStatus = 'live' | 'unloading' | 'noScale' | 'offline';
 
