@@ -1,7 +1,7 @@
 import type { FarmScope } from '@/db/farm-scope';
 import { saveScaleCalibration } from '@/db/repositories/calibrations';
 import { calculateFactor, findFactorProblem, type CartMeasurement } from '@/lib/calibration/factor';
-import { formatFactor } from '@/sync/team/describe-settings';
+import { formatFactor } from '@/lib/format-number';
 
 import { useReferenceWeightForm } from './use-reference-weight-form';
 

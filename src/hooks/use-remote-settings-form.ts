@@ -6,10 +6,10 @@ import { useForm } from 'react-hook-form';
 
 import { useServices } from '@/context/runtime-context';
 import { useToast } from '@/context/toast-context';
+import { formatFactor } from '@/lib/format-number';
 import { createNumberInputSchema } from '@/lib/number-input';
 import { createThresholdInputSchema } from '@/lib/threshold-input';
 import { formatWeightInput } from '@/lib/weight-input';
-import { formatFactor } from '@/sync/team/describe-settings';
 
 import { useFormExit } from './use-form-exit';
 import { useMassUnit } from './use-preferences';

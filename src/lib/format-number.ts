@@ -36,3 +36,7 @@ export function formatMoisture(moisturePct: number): string {
 export function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singularNoun : pluralNoun}`;
 }
+
+export function formatFactor(calibrationFactor: number): string {
+  return formatNumber(calibrationFactor, 4);
+}

@@ -9,8 +9,8 @@ import { Grid } from '@/components/ui/grid';
 import { Screen } from '@/components/ui/screen';
 import { TwoColumns } from '@/components/ui/two-columns';
 import { useRecordingSetup } from '@/hooks/use-recorder';
+import { formatFactor } from '@/lib/format-number';
 import { joinCaption } from '@/lib/format-text';
-import { formatFactor } from '@/sync/team/describe-settings';
 
 export default function CalibrationRoute() {
   const { cart } = useRecordingSetup().binding;

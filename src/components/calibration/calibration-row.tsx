@@ -10,9 +10,8 @@ import { useCatalog } from '@/hooks/use-catalog';
 import { useMassUnit } from '@/hooks/use-preferences';
 import { calculateDifferencePct, formatDifference, isMonitorWithinTolerance } from '@/lib/calibration/difference';
 import { formatDayAndTime } from '@/lib/format-date';
-import { formatWeight } from '@/lib/format-number';
+import { formatFactor, formatWeight } from '@/lib/format-number';
 import { joinCaption } from '@/lib/format-text';
-import { formatFactor } from '@/sync/team/describe-settings';
 
 function describeResult({ kind, calibrationFactor, referenceWeightLb, cartWeightLb }: CalibrationRecord) {
   if (kind === 'scale') {

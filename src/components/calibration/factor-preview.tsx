@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
 import { createStyles } from '@/context/theme-context';
 import { calculateDifferencePct, formatDifference } from '@/lib/calibration/difference';
-import { formatFactor } from '@/sync/team/describe-settings';
+import { formatFactor } from '@/lib/format-number';
 
 /** A working scale is within a few percent, so a larger change usually comes from a wrong input. */
 const LARGE_CHANGE_PCT = 10;

@@ -1,6 +1,6 @@
 import { calibrationFactorSchema } from '@cartload/domain/entities/cart';
 
-import { formatFactor } from '@/sync/team/describe-settings';
+import { formatFactor } from '@/lib/format-number';
 
 /** What the cart measured for a weight that is also known from another source. */
 export interface CartMeasurement {

@@ -1,14 +1,10 @@
 import type { SettingsChange } from '@cartload/domain/api/carts';
 import type { MassUnit } from '@cartload/domain/units';
 
-import { formatNumber, formatWeight } from '@/lib/format-number';
+import { formatFactor, formatWeight } from '@/lib/format-number';
 import { joinCaption } from '@/lib/format-text';
 
 const MODE_DESCRIPTIONS = { auto: 'Auto recording', manual: 'Manual recording' };
-
-export function formatFactor(calibrationFactor: number): string {
-  return formatNumber(calibrationFactor, 4);
-}
 
 /** For example "Manual recording · Threshold 800 lb". */
 export function describeSettings({ unloadMode, thresholdLb, calibrationFactor }: SettingsChange, unit: MassUnit) {
