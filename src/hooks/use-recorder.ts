@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/runtime-context';
-import { findById } from '@/db/repositories/catalog';
+import { getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { formatWeight } from '@/lib/format-number';
 import { getWeightInputUnit } from '@/lib/weight-input';
 import type { LiveState } from '@/recording/live-state';
@@ -28,7 +28,7 @@ export function useCabWeightFormatter(): (weightLb: number, cropId?: string | nu
   const { crops } = useCatalog();
   const { selection } = useRecordingSetup();
   return (weightLb, cropId = selection.cropId) => {
-    const testWeightLbPerBu = findById(crops, cropId)?.testWeightLbPerBu ?? null;
+    const testWeightLbPerBu = getTestWeightLbPerBu(crops, cropId);
     return formatWeight(weightLb, getWeightInputUnit(unit, testWeightLbPerBu), testWeightLbPerBu);
   };
 }

@@ -1,4 +1,4 @@
-import { findById } from '@/db/repositories/catalog';
+import { getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { formatWeight } from '@/lib/format-number';
 
 import { useCatalog } from './use-catalog';
@@ -8,5 +8,5 @@ import { usePreference } from './use-preferences';
 export function useWeightFormatter(): (weightLb: number, cropId: string | null) => string {
   const [unit] = usePreference('unit');
   const { crops } = useCatalog();
-  return (weightLb, cropId) => formatWeight(weightLb, unit, findById(crops, cropId)?.testWeightLbPerBu);
+  return (weightLb, cropId) => formatWeight(weightLb, unit, getTestWeightLbPerBu(crops, cropId));
 }

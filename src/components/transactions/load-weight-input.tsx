@@ -1,7 +1,7 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { TextInput } from '@/components/ui/text-input';
-import { findById } from '@/db/repositories/catalog';
+import { getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { useCatalog } from '@/hooks/use-catalog';
 import { usePreference } from '@/hooks/use-preferences';
 import type { LoadFormValues } from '@/lib/transactions/transaction-forms';
@@ -22,7 +22,7 @@ export function LoadWeightInput({ label, initialWeightLb }: LoadWeightInputProps
   } = useController({ control, name: 'weightText' });
   const [cropId, typedUnit] = useWatch({ control, name: ['cropId', 'weightUnit'] });
   const [preferredUnit] = usePreference('unit');
-  const testWeightLbPerBu = findById(useCatalog().crops, cropId)?.testWeightLbPerBu ?? null;
+  const testWeightLbPerBu = getTestWeightLbPerBu(useCatalog().crops, cropId);
   const unit = text ? typedUnit : getWeightInputUnit(preferredUnit, testWeightLbPerBu);
 
   function handleChangeText(nextText: string) {

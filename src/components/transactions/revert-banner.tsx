@@ -1,7 +1,7 @@
 import { Banner } from '@/components/ui/banner';
 import { useConfirmation } from '@/context/confirmation-context';
 import { useToast } from '@/context/toast-context';
-import { findById } from '@/db/repositories/catalog';
+import { getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { getRevertedWeightLb, revertLoad, type Load } from '@/db/repositories/loads';
 import { useCapabilities } from '@/hooks/use-capabilities';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -29,7 +29,7 @@ export function RevertBanner({ load, onReverted }: RevertBannerProps) {
   const revertedWeightLb = getRevertedWeightLb(load);
   if (transaction.deleted || (!isSplit && transaction.weightLb === revertedWeightLb)) return null;
 
-  const testWeightLbPerBu = findById(crops, original.cropId)?.testWeightLbPerBu ?? null;
+  const testWeightLbPerBu = getTestWeightLbPerBu(crops, original.cropId);
   const weight = formatWeight(revertedWeightLb, getWeightInputUnit(unit, testWeightLbPerBu), testWeightLbPerBu);
 
   function handleReverted() {

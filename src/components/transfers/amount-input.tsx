@@ -6,9 +6,9 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
 import { layout, spacing } from '@/constants/theme';
+import { getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { useCatalog } from '@/hooks/use-catalog';
 import type { TransferFormState } from '@/hooks/use-transfer-form';
-import { getTestWeightLbPerBu } from '@/lib/totals/transfer-draft';
 import { formatWeightInput } from '@/lib/weight-input';
 
 const UNIT_OPTIONS = weightUnitSchema.options.map((unit) => ({ value: unit, label: unit }));

@@ -37,3 +37,7 @@ export async function loadCatalog(scope: FarmScope): Promise<Catalog> {
 export function findById<Item extends { id: string }>(items: Item[], id: string | null | undefined): Item | null {
   return items.find((item) => item.id === id) ?? null;
 }
+
+export function getTestWeightLbPerBu(crops: Crop[], cropId: string | null): number | null {
+  return findById(crops, cropId)?.testWeightLbPerBu ?? null;
+}

@@ -6,7 +6,7 @@ import { weightUnitSchema, type WeightUnit } from '@cartload/domain/units';
 import { z } from 'zod';
 
 import type { CropBalance } from '@/db/repositories/balances';
-import { findById } from '@/db/repositories/catalog';
+import { getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { createWeightInputSchema, getWeightInputUnit } from '@/lib/weight-input';
 
 import { getHoldings } from './balances';
@@ -24,10 +24,6 @@ export interface TransferDraft extends Pick<Transfer, SelectionKey | 'at' | 'not
   amountText: string | null;
   /** The stored amount or the source's whole balance, which is saved without unit rounding. */
   exactAmountLb: number | null;
-}
-
-export function getTestWeightLbPerBu(crops: Crop[], cropId: string | null): number | null {
-  return findById(crops, cropId)?.testWeightLbPerBu ?? null;
 }
 
 /** Returns the crop of which the destination holds the most, or fallbackCropId when it holds nothing. */

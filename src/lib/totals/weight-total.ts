@@ -1,7 +1,7 @@
 import type { Crop } from '@cartload/domain/entities/lists';
 import { convertFromLb, type WeightUnit } from '@cartload/domain/units';
 
-import { findById } from '@/db/repositories/catalog';
+import { getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { formatAmount } from '@/lib/format-number';
 
 export const NO_CROP_HINT = 'Set a crop';
@@ -30,7 +30,7 @@ export function sumWeights(weights: CropWeight[], unit: WeightUnit, crops: Crop[
   let amount = weights.length === 0 ? 0 : null;
   let unconvertedLb = 0;
   for (const { cropId, weightLb } of weights) {
-    const converted = convertFromLb(weightLb, unit, findById(crops, cropId)?.testWeightLbPerBu ?? null);
+    const converted = convertFromLb(weightLb, unit, getTestWeightLbPerBu(crops, cropId));
     if (converted === null) unconvertedLb += weightLb;
     else amount = (amount ?? 0) + converted;
   }

@@ -6,7 +6,7 @@ import { weightUnitSchema, type WeightUnit } from '@cartload/domain/units';
 import dayjs from 'dayjs';
 import { isEqual, pickBy } from 'es-toolkit';
 
-import { findById } from '@/db/repositories/catalog';
+import { getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { getSelection, type PartValues, type TransactionValues } from '@/db/repositories/loads';
 import { createOptionalNumberInputSchema, formatNumberInput } from '@/lib/number-input';
 import { createWeightInputSchema } from '@/lib/weight-input';
@@ -53,7 +53,7 @@ function createLoadSchema(
   { crops, decimalSeparator }: FormContext,
   limits: { storedWeightLb: number | null; maxWeightLb: number },
 ) {
-  const testWeightLbPerBu = findById(crops, values.cropId)?.testWeightLbPerBu ?? null;
+  const testWeightLbPerBu = getTestWeightLbPerBu(crops, values.cropId);
   return transactionSchema.pick({ fieldId: true, cropId: true, truckId: true, destinationId: true }).extend({
     weightText: createWeightInputSchema({ ...limits, unit: values.weightUnit, testWeightLbPerBu, decimalSeparator }),
     weightUnit: weightUnitSchema,

@@ -9,7 +9,7 @@ import { Grid } from '@/components/ui/grid';
 import { TextInput } from '@/components/ui/text-input';
 import { useConfirmation } from '@/context/confirmation-context';
 import { useRuntime } from '@/context/runtime-context';
-import { findById } from '@/db/repositories/catalog';
+import { findById, getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { useCatalog } from '@/hooks/use-catalog';
 import { usePreference } from '@/hooks/use-preferences';
 import { formatDayAndTime } from '@/lib/format-date';
@@ -35,7 +35,7 @@ export function RecoveryForm({ prompt, laterPromptCount }: { prompt: RecoveryPro
   const { fields, crops, trucks, destinations } = useCatalog();
   const [preferredUnit] = usePreference('unit');
   const { selection } = prompt.context;
-  const testWeightLbPerBu = findById(crops, selection.cropId)?.testWeightLbPerBu ?? null;
+  const testWeightLbPerBu = getTestWeightLbPerBu(crops, selection.cropId);
   const unit = getWeightInputUnit(preferredUnit, testWeightLbPerBu);
   const weight = formatWeight(prompt.weightLb, unit, testWeightLbPerBu);
 
