@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '@cartload/domain/api/account';
 import type { SignInRequest, SignInResponse } from '@cartload/domain/api/auth';
 import { errorResponseSchema } from '@cartload/domain/api/errors';
+import { formatRequestPath, type RequestParts } from '@cartload/domain/api/request-path';
 import {
   API_ROUTES,
   type RouteDefinition,
@@ -19,12 +20,6 @@ import { createStandInIdToken, createStandInReceipt } from '../test-logins';
 
 type CallRoute = <Name extends RouteName>(name: Name, request?: RouteRequest<Name>) => Promise<RouteResponse<Name>>;
 
-interface RequestParts {
-  params?: Record<string, string>;
-  query?: Record<string, string>;
-  body?: object;
-}
-
 export interface InjectedClient extends SignInResponse {
   deviceId: string;
   callRoute: CallRoute;
@@ -34,13 +29,12 @@ export interface InjectedClient extends SignInResponse {
 export function createRouteCaller(app: FastifyInstance, sessionToken?: string): CallRoute {
   return async (name, request) => {
     const route: RouteDefinition = API_ROUTES[name];
-    const { params = {}, query, body } = (request ?? {}) as RequestParts;
+    const parts = (request ?? {}) as RequestParts;
     const response = await app.inject({
       method: route.method,
-      url: route.path.replace(/:(\w+)/g, (_match, paramName: string) => params[paramName]!),
+      url: formatRequestPath(route.path, parts),
       headers: sessionToken ? { authorization: `Bearer ${sessionToken}` } : {},
-      query,
-      body,
+      body: parts.body,
     });
     if (response.statusCode === 200) return route.response.parse(response.json()) as RouteResponse<typeof name>;
     const { code, message } = errorResponseSchema.parse(response.json());

@@ -1,9 +1,9 @@
+import { canReadFarm } from '@cartload/domain/api/account';
 import type { Cart } from '@cartload/domain/entities/cart';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/runtime-context';
 import { pullCheckpoint } from '@/db/repositories/sync-checkpoint';
-import { canPullRecords } from '@/sync/pull';
 
 import { useAccount } from './use-account';
 import { useCatalog } from './use-catalog';
@@ -19,7 +19,7 @@ function useIsRestoreUnfinished(): boolean {
   const account = useAccount();
   const hasSynced = useStore(useRuntime().sync.status, ({ lastSyncedAt }) => lastSyncedAt !== null);
   const { data: checkpoint } = useFarmQuery(['pullCheckpoint'], pullCheckpoint.get);
-  if (account && canPullRecords(account)) return !hasSynced;
+  if (account && canReadFarm(account.device)) return !hasSynced;
   // A sign-out or a loss of access can leave a restore half done.
   return Boolean(checkpoint?.restoreProgress);
 }

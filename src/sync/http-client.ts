@@ -1,4 +1,5 @@
 import { errorResponseSchema } from '@cartload/domain/api/errors';
+import { formatRequestPath, type RequestParts } from '@cartload/domain/api/request-path';
 import { API_ROUTES, type RouteName, type RouteRequest, type RouteResponse } from '@cartload/domain/api/routes';
 
 import type { AccountServices } from '@/services/account-services';
@@ -9,12 +10,6 @@ import { encodeBody } from './request-body';
 const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiRequest<Name extends RouteName> = RouteRequest<Name> & { signal?: AbortSignal };
-
-interface RequestParts {
-  params?: Record<string, string>;
-  query?: Record<string, string>;
-  body?: object;
-}
 
 export interface HttpClient {
   /** Sends one request. Every failure is an ApiError. */
@@ -45,7 +40,7 @@ export function createHttpClient(services: Pick<AccountServices, 'apiUrl' | 'fet
       if (request.signal?.aborted) abortRequest();
 
       try {
-        const url = services.apiUrl + formatPath(path, parts);
+        const url = services.apiUrl + formatRequestPath(path, parts);
         const response = await services.fetch(url, { method, headers, body: body?.content, signal: controller.signal });
         const json: unknown = await response.json();
         if (response.ok) return responseSchema.parse(json) as RouteResponse<Name>;
@@ -67,10 +62,4 @@ export function createHttpClient(services: Pick<AccountServices, 'apiUrl' | 'fet
       }
     },
   };
-}
-
-function formatPath(path: string, { params = {}, query }: RequestParts): string {
-  const pathname = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
-  const search = new URLSearchParams(query).toString();
-  return search ? `${pathname}?${search}` : pathname;
 }

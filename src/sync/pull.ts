@@ -1,4 +1,4 @@
-import type { Account } from '@cartload/domain/api/account';
+import { canReadFarm } from '@cartload/domain/api/account';
 import type { PullResponse } from '@cartload/domain/api/sync';
 import { isEqual, noop, sumBy } from 'es-toolkit';
 
@@ -7,10 +7,6 @@ import { pullCheckpoint, type SyncProgress } from '@/db/repositories/sync-checkp
 import { requireAccount, type CycleContext } from './cycle-context';
 import { downloadPage } from './download-page';
 import { hasSameHistory } from './session-manager';
-
-export function canPullRecords({ device }: Account): boolean {
-  return device.access === 'full' || device.access === 'readOnly';
-}
 
 /** Returns a function that pulls and stores the next page, and resolves to true when more pages remain. */
 export function createPagePuller(context: CycleContext): () => Promise<boolean> {
@@ -29,7 +25,7 @@ export function createPagePuller(context: CycleContext): () => Promise<boolean> 
       status.setState({ pendingCartSettings: page.pendingCartSettings });
     }
     if (!hasSameHistory(previousAccount, page.account)) return true;
-    if (!canPullRecords(page.account)) return false;
+    if (!canReadFarm(page.account.device)) return false;
 
     if (page.hasMore) {
       // The next page downloads while this one is stored. Its failure is handled where it is awaited.

@@ -1,10 +1,12 @@
+import { canReadFarm } from '@cartload/domain/api/account';
+
 import { addedCartIds, renameDuplicateCarts } from '@/db/repositories/sync-carts';
 import { pullCheckpoint, storedLastSyncedAt } from '@/db/repositories/sync-checkpoint';
 
 import { isRecordMoveRequested } from './account-farm';
 import { getApiErrorCode, isPlanRequiredError } from './api-error';
 import { requireAccount, type CycleContext } from './cycle-context';
-import { canPullRecords, createPagePuller } from './pull';
+import { createPagePuller } from './pull';
 import { hasPushableRecords, pushPendingRecords } from './push';
 
 /**
@@ -30,7 +32,7 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
   await database.write(async (connection) => {
     // No change of farm is pending, so a join whose response was lost did not succeed.
     await isRecordMoveRequested.set(connection, null);
-    if (canPullRecords(requireAccount(context))) await storedLastSyncedAt.set(connection, new Date().toISOString());
+    if (canReadFarm(requireAccount(context).device)) await storedLastSyncedAt.set(connection, new Date().toISOString());
   });
 }
 
@@ -40,7 +42,7 @@ function ignoreOutdatedAccountError(error: unknown): void {
 }
 
 async function resolveCartNames(context: CycleContext): Promise<void> {
-  if (canPullRecords(requireAccount(context)) && (await context.database.read(addedCartIds.get))) {
+  if (canReadFarm(requireAccount(context).device) && (await context.database.read(addedCartIds.get))) {
     await context.farmData.write(renameDuplicateCarts, 'sync');
   }
 }

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_CART_SETTINGS, type Cart } from '@cartload/domain/entities/cart';
-import type { SyncedRecord } from '@cartload/domain/entities/common';
+import { shiftTimestamp, type SyncedRecord } from '@cartload/domain/entities/common';
 import type { Field } from '@cartload/domain/entities/lists';
 import { EMPTY_TRANSACTION_DETAILS, type Transaction } from '@cartload/domain/entities/transaction';
 
@@ -60,5 +60,5 @@ export function buildCart(client: InjectedClient, values: Partial<Cart> = {}): C
 
 /** Returns record with changes and an updatedAt that is 1 ms later. */
 export function editRecord<Edited extends SyncedRecord>(record: Edited, changes: Partial<Edited>): Edited {
-  return { ...record, ...changes, updatedAt: new Date(Date.parse(record.updatedAt) + 1).toISOString() };
+  return { ...record, ...changes, updatedAt: shiftTimestamp(record.updatedAt, 1) };
 }

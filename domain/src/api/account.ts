@@ -56,3 +56,7 @@ export const accountSchema = z.object({
   salesContact: z.string().nullable(),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+export function canReadFarm({ access }: Pick<DeviceStatus, 'access'>): boolean {
+  return access === 'full' || access === 'readOnly';
+}

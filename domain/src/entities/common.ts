@@ -37,3 +37,7 @@ export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
 export function getNextTimestamp(previousTimestamp: string): string {
   return new Date(Math.max(Date.now(), Date.parse(previousTimestamp) + 1)).toISOString();
 }
+
+export function shiftTimestamp(timestamp: string, offsetMs: number): string {
+  return new Date(Date.parse(timestamp) + offsetMs).toISOString();
+}

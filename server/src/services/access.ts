@@ -63,7 +63,3 @@ export async function loadCaller(queries: Queries, sessionId: string | null): Pr
   const caller = { ...context, farmId, role, entitlement, capabilities };
   return { ...caller, ...(role === 'owner' ? getOwnerAccess(caller, now) : getMemberAccess(caller, membership, now)) };
 }
-
-export function canReadFarm({ access }: Caller): boolean {
-  return access === 'full' || access === 'readOnly';
-}

@@ -1,5 +1,6 @@
 // A farm's plan is a function of its license grants and the time. No job has to run when a plan lapses, and the order
 // in which grants arrive does not matter.
+import { shiftTimestamp } from '@cartload/domain/entities/common';
 import { FREE_ENTITLEMENT, type Entitlement } from '@cartload/domain/plans';
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
@@ -31,7 +32,7 @@ export function findLapseTime(grants: LicenseGrant[], licenseCount: number, time
     .filter((changeTime) => changeTime <= timestamp)
     .sort();
   const lapseTime = changeTimes.findLast((changeTime) => {
-    const timeBeforeChange = new Date(Date.parse(changeTime) - 1).toISOString();
+    const timeBeforeChange = shiftTimestamp(changeTime, -1);
     return getEntitlementAt(grants, timeBeforeChange).licenseCount >= licenseCount;
   });
   return lapseTime ?? null;

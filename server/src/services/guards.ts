@@ -1,7 +1,8 @@
+import { canReadFarm } from '@cartload/domain/api/account';
 import { MIN_TEAM_LICENSE_COUNT, type Capabilities } from '@cartload/domain/plans';
 
 import type { Queries } from '../store/store';
-import { canReadFarm, listCurrentMemberships, type Caller } from './access';
+import { listCurrentMemberships, type Caller } from './access';
 import { ApiError } from './api-error';
 
 export function requireFarmAccess(caller: Caller): void {

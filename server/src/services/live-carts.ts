@@ -1,5 +1,6 @@
 import type { LiveCart, LiveCartsResponse, LiveReading, PendingCartSettings } from '@cartload/domain/api/carts';
 import type { Cart } from '@cartload/domain/entities/cart';
+import { compareByName } from '@cartload/domain/name-order';
 import { pick } from 'es-toolkit';
 
 import type { StoredLiveReading } from '../store/rows';
@@ -9,8 +10,6 @@ import { listCarts, requireRecordingDevice } from './carts';
 import { getCurrentTimestamp } from './clock';
 import { requireTeamAccess } from './guards';
 import { listPendingSettings } from './remote-settings';
-
-const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
 
 export async function saveLiveReading(
   store: Store,
@@ -50,7 +49,7 @@ export async function getLiveCarts(store: Store, caller: Caller): Promise<LiveCa
   return {
     serverTime: getCurrentTimestamp(),
     carts: carts
-      .sort((left, right) => NAME_COLLATOR.compare(left.name, right.name) || left.id.localeCompare(right.id))
+      .sort((left, right) => compareByName(left, right) || left.id.localeCompare(right.id))
       .map((cart) => buildLiveCart(cart, readings, pendingSettings)),
   };
 }

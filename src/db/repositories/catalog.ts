@@ -1,6 +1,7 @@
 import type { Cart } from '@cartload/domain/entities/cart';
 import type { Farm } from '@cartload/domain/entities/farm';
 import type { Crop, Destination, Field, FieldSeason, Truck } from '@cartload/domain/entities/lists';
+import { compareByName } from '@cartload/domain/name-order';
 
 import type { FarmScope } from '../farm-scope';
 import { getRecord, listRecords } from './records';
@@ -16,20 +17,14 @@ export interface Catalog {
   fieldSeasons: FieldSeason[];
 }
 
-const nameCollator = new Intl.Collator('en', { numeric: true });
-
-function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
-  return items.sort((left, right) => nameCollator.compare(left.name, right.name));
-}
-
 export async function loadCatalog(scope: FarmScope): Promise<Catalog> {
   return {
     farm: await getRecord(scope, 'farms', scope.farmId),
-    fields: sortByName(await listRecords(scope, 'fields')),
-    crops: sortByName(await listRecords(scope, 'crops')),
-    trucks: sortByName(await listRecords(scope, 'trucks')),
-    destinations: sortByName(await listRecords(scope, 'destinations')),
-    carts: sortByName(await listRecords(scope, 'carts')),
+    fields: (await listRecords(scope, 'fields')).sort(compareByName),
+    crops: (await listRecords(scope, 'crops')).sort(compareByName),
+    trucks: (await listRecords(scope, 'trucks')).sort(compareByName),
+    destinations: (await listRecords(scope, 'destinations')).sort(compareByName),
+    carts: (await listRecords(scope, 'carts')).sort(compareByName),
     fieldSeasons: await listRecords(scope, 'fieldSeasons'),
   };
 }

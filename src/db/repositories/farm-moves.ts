@@ -1,5 +1,5 @@
 import { createDefaultCrops } from '@cartload/domain/default-crops';
-import { OLDEST_TIMESTAMP } from '@cartload/domain/entities/common';
+import { OLDEST_TIMESTAMP, shiftTimestamp } from '@cartload/domain/entities/common';
 import { ENTITY_NAMES } from '@cartload/domain/entities/registry';
 import { eq } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
@@ -14,7 +14,7 @@ import { addedCartIds, continueDeviceCart, readDeviceCart } from './sync-carts';
 import { buildMergeSql } from './sync-merge';
 
 /** Wins against an unedited default record, and loses against every edit. */
-const INHERITED_TIMESTAMP = new Date(Date.parse(OLDEST_TIMESTAMP) + 1).toISOString();
+const INHERITED_TIMESTAMP = shiftTimestamp(OLDEST_TIMESTAMP, 1);
 
 export interface RecordCopy {
   sourceFarmId: string;

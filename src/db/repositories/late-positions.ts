@@ -1,4 +1,5 @@
 // A GPS fix arrives up to 10 s after its load is saved, when another device may already have edited that load.
+import { shiftTimestamp } from '@cartload/domain/entities/common';
 import type { Transaction } from '@cartload/domain/entities/transaction';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 
@@ -12,7 +13,7 @@ type LoadPosition = Pick<Transaction, 'id' | 'lat' | 'lon'>;
 export async function savePosition(scope: FarmScope, { id, lat, lon }: LoadPosition): Promise<void> {
   const stored = await findRecord(scope, 'transactions', id);
   if (!stored || stored.lat !== null) return;
-  const updatedAt = new Date(Date.parse(stored.updatedAt) + 1).toISOString();
+  const updatedAt = shiftTimestamp(stored.updatedAt, 1);
   await scope.db
     .update(transactions)
     .set({ lat, lon, updatedAt, syncState: 'pending' })

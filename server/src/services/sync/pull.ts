@@ -1,8 +1,9 @@
+import { canReadFarm } from '@cartload/domain/api/account';
 import { MAX_BATCH_BYTE_COUNT, MAX_BATCH_RECORD_COUNT, type PullResponse } from '@cartload/domain/api/sync';
 import { OLDEST_TIMESTAMP } from '@cartload/domain/entities/common';
 
 import type { RecordChange, Store } from '../../store/store';
-import { canReadFarm, type Caller } from '../access';
+import type { Caller } from '../access';
 import { trackBackupDevice } from '../devices';
 import { listDevicePendingSettings } from '../remote-settings';
 
