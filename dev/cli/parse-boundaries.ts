@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { readFieldCandidates } from '../node/read-field-candidates';
+import { resolveFileArgument } from './resolve-file-argument';
 
 function reportFailure(message: string): void {
   console.error(message);
@@ -11,8 +12,7 @@ function reportFailure(message: string): void {
 
 async function printFields([fileArgument, ...extraArguments]: string[]): Promise<void> {
   if (!fileArgument || extraArguments.length > 0) throw new Error('Usage: npm run -s parse-boundaries -- FILE');
-  // npm runs a script in the project root, and INIT_CWD is where the command was typed.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', fileArgument);
+  const filePath = resolveFileArgument(fileArgument);
   const { size } = await stat(filePath);
   const file = { name: path.basename(filePath), sizeBytes: size, readBytes: () => readFile(filePath) };
 

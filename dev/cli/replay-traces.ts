@@ -5,10 +5,10 @@ import path from 'node:path';
 
 import { runDetection } from '../simulation/detection-score';
 import { parseWeightTrace } from '../simulation/weight-trace';
+import { resolveFileArgument } from './resolve-file-argument';
 
 function printUnloads(fileArgument: string): void {
-  // INIT_CWD is the directory in which the npm command was typed.
-  const csvText = readFileSync(path.resolve(process.env.INIT_CWD ?? '', fileArgument), 'utf8');
+  const csvText = readFileSync(resolveFileArgument(fileArgument), 'utf8');
   for (const { weightCurve, ...record } of runDetection(parseWeightTrace(csvText)).records) {
     console.log(JSON.stringify({ file: path.basename(fileArgument), ...record }));
   }

@@ -12,6 +12,10 @@ export function findDeviceCart(carts: Cart[], deviceId: string): Cart | null {
   return carts.find((cart) => cart.recordingDeviceId === deviceId) ?? null;
 }
 
+export async function readDeviceCart(scope: FarmScope, deviceId: string): Promise<Cart | null> {
+  return findDeviceCart(await listRecords(scope, 'carts'), deviceId);
+}
+
 /** Creates the first unused "Cart N" with default settings, and makes deviceId record for it. */
 export async function createDeviceCart(scope: FarmScope, deviceId: string, scale: CartScale): Promise<Cart> {
   const usedNames = new Set((await listRecords(scope, 'carts')).map((cart) => cart.name));
@@ -40,7 +44,7 @@ export async function takeOverCart(
 }
 
 export async function releaseDeviceCart(scope: FarmScope, deviceId: string): Promise<void> {
-  const cart = findDeviceCart(await listRecords(scope, 'carts'), deviceId);
+  const cart = await readDeviceCart(scope, deviceId);
   if (cart) await updateRecord(scope, 'carts', cart.id, { recordingDeviceId: null });
 }
 

@@ -9,8 +9,9 @@ import type { FarmScope } from '../farm-scope';
 import { farms } from '../schema';
 import { TABLE_LAYOUTS } from '../table-layouts';
 import { activateFarm } from './active-farm';
+import { readDeviceCart } from './carts';
 import { listRecords } from './records';
-import { addedCartIds, continueDeviceCart, readDeviceCart } from './sync-carts';
+import { addedCartIds, continueDeviceCart } from './sync-carts';
 import { buildMergeSql } from './sync-merge';
 
 /** Wins against an unedited default record, and loses against every edit. */

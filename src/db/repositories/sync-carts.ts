@@ -4,7 +4,6 @@ import { MAX_NAME_LENGTH } from '@cartload/domain/entities/common';
 import { isEqual, partition, pick } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
-import { findDeviceCart } from './carts';
 import { defineDeviceValue } from './device-state';
 import { findRecord, getRecord, insertRecord, listRecords, updateRecord } from './records';
 
@@ -14,10 +13,6 @@ export const addedCartIds = defineDeviceValue<string[]>('addedCartIds');
 /** The properties that only the recording device changes. */
 function getCartSetup(cart: Cart) {
   return pick(cart, ['scaleDeviceId', 'scaleName', 'calibrationFactor', 'tareOffsetLb', 'unloadMode', 'thresholdLb']);
-}
-
-export async function readDeviceCart(scope: FarmScope, deviceId: string): Promise<Cart | null> {
-  return findDeviceCart(await listRecords(scope, 'carts'), deviceId);
 }
 
 /** Restores the setup of previousCart after a merge, because a rename on another device carries outdated values. */

@@ -4,7 +4,8 @@ import { ENTITY_NAMES, type EntityName } from '@cartload/domain/entities/registr
 
 import type { FarmScope } from '../farm-scope';
 import { TABLE_LAYOUTS } from '../table-layouts';
-import { keepCartSetup, readDeviceCart } from './sync-carts';
+import { readDeviceCart } from './carts';
+import { keepCartSetup } from './sync-carts';
 
 /**
  * Builds a statement that stores the rows of selectSql, except where the stored updated_at is later.

@@ -91,8 +91,8 @@ function countLoads({ sums, splitRecords }: LoadSet): number {
   return unsplitLoadCount + uniqBy(splitRecords, (record) => record.loadId).length;
 }
 
-function sumDryWeightLb(sums: LoadSum[], crop: Crop | null): number {
-  return sumBy(sums, ({ weightLb, moisturePct }) =>
+export function sumDryWeightLb(loads: Pick<LoadSum, 'weightLb' | 'moisturePct'>[], crop: Crop | null): number {
+  return sumBy(loads, ({ weightLb, moisturePct }) =>
     crop ? calculateDryWeightLb(weightLb, moisturePct, crop.standardMoisturePct) : weightLb,
   );
 }

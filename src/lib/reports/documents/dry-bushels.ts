@@ -1,20 +1,15 @@
 import type { Crop } from '@cartload/domain/entities/lists';
 import type { Transaction } from '@cartload/domain/entities/transaction';
-import { calculateDryWeightLb } from '@cartload/domain/moisture';
-import { sumBy } from 'es-toolkit';
 
 import { formatNumber } from '@/lib/format-number';
+import { sumDryWeightLb } from '@/lib/totals/totals';
 
 /** Sums records of one crop. Returns null without a crop. */
 export function sumDryBushels(
   records: Pick<Transaction, 'weightLb' | 'moisturePct'>[],
   crop: Crop | null,
 ): number | null {
-  if (!crop) return null;
-  const dryWeightLb = sumBy(records, ({ weightLb, moisturePct }) =>
-    calculateDryWeightLb(weightLb, moisturePct, crop.standardMoisturePct),
-  );
-  return dryWeightLb / crop.testWeightLbPerBu;
+  return crop && sumDryWeightLb(records, crop) / crop.testWeightLbPerBu;
 }
 
 /** The note from which a reader can check the dry bushels of crop. */
