@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { mapValues } from 'es-toolkit';
 
+import { formatDayInterval } from '@/lib/day-interval';
 import {
   createTransactionFilter,
   filterParamsSchema,
-  formatDayInterval,
   getDayInterval,
   type FilterParams,
 } from '@/lib/transactions/filter-params';

@@ -7,8 +7,8 @@ import { PeriodSelector } from '@/components/reports/period-selector';
 import { ReportScreen } from '@/components/reports/report-screen';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useSeason } from '@/hooks/use-season';
+import type { DayInterval } from '@/lib/day-interval';
 import { createDayPeriod, createSeasonPeriod } from '@/lib/reports/report-period';
-import type { DayInterval } from '@/lib/transactions/filter-params';
 
 export default function ReportsScreen() {
   const { seasonYear } = useSeason();

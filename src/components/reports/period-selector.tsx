@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { DateFilterSheet } from '@/components/transactions/date-filter-sheet';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useToday } from '@/hooks/use-today';
-import { formatDayParam, type DayInterval } from '@/lib/transactions/filter-params';
+import { formatDayParam, type DayInterval } from '@/lib/day-interval';
 
 interface PeriodSelectorProps {
   /** Null is the whole season. */

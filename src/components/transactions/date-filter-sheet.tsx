@@ -8,7 +8,7 @@ import { Grid } from '@/components/ui/grid';
 import { ItemRow } from '@/components/ui/item-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useToday } from '@/hooks/use-today';
-import { formatDayParam, type DayInterval } from '@/lib/transactions/filter-params';
+import { formatDayParam, type DayInterval } from '@/lib/day-interval';
 
 const PRESETS = [
   { label: 'Today', firstDaysAgo: 0, lastDaysAgo: 0 },

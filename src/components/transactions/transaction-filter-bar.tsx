@@ -10,12 +10,8 @@ import { spacing } from '@/constants/theme';
 import { findById } from '@/db/repositories/catalog';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useTransactionFilter } from '@/hooks/use-transaction-filter';
-import {
-  formatDayInterval,
-  getDayInterval,
-  UNASSIGNED_PARAM,
-  type FilterParams,
-} from '@/lib/transactions/filter-params';
+import { formatDayInterval } from '@/lib/day-interval';
+import { getDayInterval, UNASSIGNED_PARAM, type FilterParams } from '@/lib/transactions/filter-params';
 
 import { DateFilterSheet } from './date-filter-sheet';
 

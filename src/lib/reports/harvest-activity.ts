@@ -5,8 +5,8 @@ import { groupBy, keyBy, range as createRange, sumBy } from 'es-toolkit';
 
 import type { FarmScope } from '@/db/farm-scope';
 import { listIntervalSums, type IntervalSum } from '@/db/repositories/interval-sums';
+import { formatDayParam } from '@/lib/day-interval';
 import type { CropWeight } from '@/lib/totals/weight-total';
-import { formatDayParam } from '@/lib/transactions/filter-params';
 
 /** Over more calendar days than this, the days without loads would leave the other bars too narrow to read. */
 const MAX_FILLED_DAY_COUNT = 62;

@@ -1,6 +1,6 @@
-import { getDayRange, getSeasonRange, type TimeRange } from '@cartload/domain/season';
+import { getSeasonRange, type TimeRange } from '@cartload/domain/season';
 
-import { formatDayInterval, parseDayParam, type DayInterval } from '@/lib/transactions/filter-params';
+import { formatDayInterval, getDayIntervalRange, type DayInterval } from '@/lib/day-interval';
 
 export interface ReportPeriod {
   range: TimeRange;
@@ -19,7 +19,7 @@ export function createSeasonPeriod(seasonYear: number, seasonStartMonth: number)
 export function createDayPeriod(days: DayInterval): ReportPeriod {
   const { firstDay, lastDay } = days;
   return {
-    range: getDayRange(parseDayParam(firstDay), parseDayParam(lastDay)),
+    range: getDayIntervalRange(days),
     label: formatDayInterval(days),
     slug: firstDay === lastDay ? firstDay : `${firstDay}-to-${lastDay}`,
   };

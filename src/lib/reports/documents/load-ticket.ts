@@ -4,10 +4,10 @@ import { sumBy } from 'es-toolkit';
 
 import { findById, type Catalog } from '@/db/repositories/catalog';
 import type { Load } from '@/db/repositories/loads';
+import { formatDayParam } from '@/lib/day-interval';
 import { formatDate, formatTime } from '@/lib/format-date';
 import { formatMoisture, formatWeight } from '@/lib/format-number';
 import { joinCaption } from '@/lib/format-text';
-import { formatDayParam } from '@/lib/transactions/filter-params';
 
 import {
   createDocument,
