@@ -1,5 +1,6 @@
 import { LIVE_INTERVAL_MS } from '@cartload/domain/api/carts';
 
+import { enableFakeClock } from '../../tests/support/clock';
 import { startMemoryServer } from '../../tests/support/server';
 import { pullEntity } from '../../tests/support/server-clients';
 import { REALISTIC_TRANSACTION_COUNT } from '../demo/demo-transactions';
@@ -46,7 +47,7 @@ describe('demo tablets', () => {
   const listLiveCarts = async () => (await owner.callRoute('getLiveCarts')).carts;
 
   beforeEach(async () => {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    enableFakeClock();
     stopDemoTablets = await startDemoTablets(server.app, server.store);
     owner = await signInClient(server.app, TEST_LOGINS.teamOwner.email);
   });

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@cartload/domain/durations';
 
+import { advanceClock } from '../../tests/support/clock';
 import { addDevice, createOwner, pullPage } from '../../tests/support/server-clients';
-import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
+import { describeOnBothStores } from '../../tests/support/server-suite';
 import { runAdminCommand } from '../src/admin-commands';
 
 describeOnBothStores('administration', (server) => {

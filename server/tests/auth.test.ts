@@ -2,8 +2,9 @@ import { DAY_MS, MINUTE_MS } from '@cartload/domain/durations';
 
 import { createRouteCaller } from '../../dev/server/injected-client';
 import { createStandInIdToken } from '../../dev/test-logins';
+import { advanceClock } from '../../tests/support/clock';
 import { addDevice, createOwner, pullPage } from '../../tests/support/server-clients';
-import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
+import { describeOnBothStores } from '../../tests/support/server-suite';
 import { createSessionTokens } from '../src/services/session-tokens';
 
 const UNAUTHENTICATED = { statusCode: 401, code: 'unauthenticated' };

@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@cartload/domain/durations';
 
 import { setLicenseCount } from '../../dev/server/injected-client';
+import { advanceClock } from '../../tests/support/clock';
 import { addDevice, createOwner, pullEntity, pullPage, pushBatch } from '../../tests/support/server-clients';
 import { buildField, buildTransaction, editRecord } from '../../tests/support/server-records';
-import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
+import { describeOnBothStores } from '../../tests/support/server-suite';
 
 const getAccess = async (client) => (await client.callRoute('getAccount')).device.access;
 

@@ -4,9 +4,10 @@ import { DAY_MS } from '@cartload/domain/durations';
 
 import { createRouteCaller } from '../../dev/server/injected-client';
 import { createStandInReceipt } from '../../dev/test-logins';
+import { advanceClock } from '../../tests/support/clock';
 import { createAppStoreSigner } from '../../tests/support/server-app-store';
 import { addDevice, createOwner } from '../../tests/support/server-clients';
-import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
+import { describeOnBothStores } from '../../tests/support/server-suite';
 import { createAppStoreVerifier } from '../src/verifiers/app-store-verifier';
 
 const APP = { bundleId: 'com.cartload.app', appAppleId: 1234 };

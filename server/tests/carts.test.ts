@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@cartload/domain/durations';
 
+import { advanceClock } from '../../tests/support/clock';
 import { createTeam, pullEntity, pullPage, pushBatch } from '../../tests/support/server-clients';
 import { buildCart, editRecord, LIVE_READING } from '../../tests/support/server-records';
-import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
+import { describeOnBothStores } from '../../tests/support/server-suite';
 
 const params = { id: 'cart-2' };
 

@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@cartload/domain/durations';
 import { range } from 'es-toolkit';
 
 import { setLicenseCount } from '../../dev/server/injected-client';
+import { advanceClock } from '../../tests/support/clock';
 import {
   addDevice,
   createMember,
@@ -11,7 +12,7 @@ import {
   pushBatch,
 } from '../../tests/support/server-clients';
 import { buildField, buildTransaction } from '../../tests/support/server-records';
-import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
+import { describeOnBothStores } from '../../tests/support/server-suite';
 
 const joinTeam = (client, code) => client.callRoute('joinTeam', { body: { code } });
 

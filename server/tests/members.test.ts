@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@cartload/domain/durations';
 
 import { addTeamMember, setLicenseCount } from '../../dev/server/injected-client';
+import { advanceClock } from '../../tests/support/clock';
 import {
   createMember,
   createOwner,
@@ -10,7 +11,7 @@ import {
   pushBatch,
 } from '../../tests/support/server-clients';
 import { buildCart, buildField, buildTransaction, LIVE_READING } from '../../tests/support/server-records';
-import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
+import { describeOnBothStores } from '../../tests/support/server-suite';
 
 const removeMember = (client, removed) => client.callRoute('removeMember', { params: { uid: removed.account.uid } });
 

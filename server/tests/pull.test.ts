@@ -6,9 +6,10 @@ import { range } from 'es-toolkit';
 import { createDemoSeason } from '../../dev/demo/demo-season';
 import { createRandom } from '../../dev/random';
 import { pushAllRecords } from '../../dev/server/injected-client';
+import { advanceClock } from '../../tests/support/clock';
 import { createOwner, pullAllPages, pullEntity, pullPage, pushBatch } from '../../tests/support/server-clients';
 import { buildField, buildTransaction, editRecord } from '../../tests/support/server-records';
-import { advanceClock, describeOnBothStores } from '../../tests/support/server-suite';
+import { describeOnBothStores } from '../../tests/support/server-suite';
 
 /** What 200 kbit/s carries in 9 of the timeout's 10 s. */
 const SLOW_LINK_BYTE_COUNT = (200_000 / 8) * 9;

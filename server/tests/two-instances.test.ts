@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { range, shuffle, uniq } from 'es-toolkit';
 import { Client } from 'pg';
 
@@ -8,6 +6,7 @@ import { startMemoryServer, startServerInstance } from '../../tests/support/serv
 import { createOwner, createTeam, pullAllPages, pullEntity, pushBatch } from '../../tests/support/server-clients';
 import { createTestDatabase } from '../../tests/support/server-database';
 import { buildField, buildTransaction } from '../../tests/support/server-records';
+import { createTestEmail } from '../../tests/support/test-email';
 
 let database;
 let servers = [];
@@ -72,7 +71,7 @@ test('the latest of concurrent edits to one record wins', async () => {
 });
 
 test('concurrent first sign-ins create one farm with one backup device', async () => {
-  const email = `${randomUUID()}@example.com`;
+  const email = createTestEmail();
   const clients = await Promise.all(range(6).map((index) => signInClient(servers[index % 2].app, email)));
   expect(uniq(clients.map(({ account }) => account.farmId))).toHaveLength(1);
   expect(clients.filter(({ account }) => account.device.access === 'full')).toHaveLength(1);

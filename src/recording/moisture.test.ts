@@ -1,5 +1,6 @@
-import { advanceTime, SETTLE_MS, startTestCart } from '../../tests/support/recording';
+import { advanceTime, startTestCart } from '../../tests/support/recording';
 import { insertField } from '../../tests/support/records';
+import { SETTLE_MS } from '../../tests/support/scale';
 
 describe('with a sensor', () => {
   test('an unload stores the average of its readings', async () => {

@@ -5,8 +5,9 @@ import { listRecords, updateRecord } from '@/db/repositories/records';
 
 import { DEFAULT_POSITION } from '../../dev/services/fake-location';
 import { MANUAL_SCALE } from '../../dev/services/fake-scale';
-import { advanceTime, SETTLE_MS, startTestCart } from '../../tests/support/recording';
+import { advanceTime, startTestCart } from '../../tests/support/recording';
 import { insertTruck } from '../../tests/support/records';
+import { SETTLE_MS } from '../../tests/support/scale';
 
 async function seedTwoTrucks(scope) {
   await insertTruck(scope, { id: 'red', name: 'Red semi' });

@@ -3,8 +3,9 @@ import { range } from 'es-toolkit';
 import { updateRecord } from '@/db/repositories/records';
 
 import { DEFAULT_POSITION } from '../../dev/services/fake-location';
-import { advanceTime, SETTLE_MS, startTestCart } from '../../tests/support/recording';
+import { advanceTime, startTestCart } from '../../tests/support/recording';
 import { insertTruck } from '../../tests/support/records';
+import { SETTLE_MS } from '../../tests/support/scale';
 
 async function startCartWithUnsavedUnload(options?) {
   const cart = await startTestCart(options);

@@ -1,9 +1,9 @@
 import { updateRecord } from '@/db/repositories/records';
 
 import { DEMO_SCALE } from '../../dev/services/fake-scale';
-import { advanceTime, RECONNECT_MS, SETTLE_MS, startTestCart } from '../../tests/support/recording';
+import { advanceTime, RECONNECT_MS, startTestCart } from '../../tests/support/recording';
 import { insertTruck } from '../../tests/support/records';
-import { pairTestScale } from '../../tests/support/scale';
+import { pairTestScale, SETTLE_MS } from '../../tests/support/scale';
 
 /** Replaces FakeScale's frames, which are always gross pounds, with a stable weight of another basis. */
 async function settleOnBasis(cart, basis, rawLb) {

@@ -2,18 +2,19 @@ import { createDeviceCart, findDeviceCart, getNextLoadNumber, takeOverCart } fro
 import { updateRecord } from '@/db/repositories/records';
 import { countOtherFarmUnsyncedLoads } from '@/db/repositories/sync-outbox';
 
+import { enableFakeClock } from '../../tests/support/clock';
 import { insertTransaction } from '../../tests/support/records';
 import {
   createConnectedServices,
-  createTestEmail,
   dropResponse,
   interceptRequests,
   startDevice,
   startSignedInDevice,
   syncDevices,
 } from '../../tests/support/sync';
-import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
+import { setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
+import { createTestEmail } from '../../tests/support/test-email';
 
 const SCALE = { scaleDeviceId: 'scale-1', scaleName: 'Scale' };
 const CART_SETUP = { ...SCALE, calibrationFactor: 1.02, tareOffsetLb: 1200 };

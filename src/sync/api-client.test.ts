@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@cartload/domain/durations';
 
+import { enableFakeClock } from '../../tests/support/clock';
 import { insertTransaction } from '../../tests/support/records';
 import {
   dropRequest,
@@ -8,7 +9,7 @@ import {
   startDevice,
   startSignedInDevice,
 } from '../../tests/support/sync';
-import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
+import { setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { isPlanRequiredError } from './api-error';
 
 const fixture = setUpSyncFixture();

@@ -4,10 +4,10 @@ import fc from 'fast-check';
 
 import { findRecord, updateRecord } from '@/db/repositories/records';
 
+import { enableFakeClock } from '../../tests/support/clock';
 import { insertTransaction } from '../../tests/support/records';
 import {
   createConnectedServices,
-  createTestEmail,
   dropRequest,
   dropResponse,
   interceptRequests,
@@ -15,8 +15,9 @@ import {
   stopDevices,
   syncDevices,
 } from '../../tests/support/sync';
-import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
+import { setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
+import { createTestEmail } from '../../tests/support/test-email';
 
 const fixture = setUpSyncFixture();
 

@@ -1,7 +1,6 @@
 import { insertTransaction } from '../../tests/support/records';
 import {
   createConnectedServices,
-  createTestEmail,
   recordRequestPaths,
   startDevice,
   startSignedInDevice,
@@ -9,6 +8,7 @@ import {
 } from '../../tests/support/sync';
 import { setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
+import { createTestEmail } from '../../tests/support/test-email';
 import { getBackupState } from './backup-summary';
 
 const fixture = setUpSyncFixture();

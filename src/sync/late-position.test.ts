@@ -1,9 +1,10 @@
 import { savePosition } from '@/db/repositories/late-positions';
 import { updateRecord } from '@/db/repositories/records';
 
+import { enableFakeClock } from '../../tests/support/clock';
 import { insertTransaction } from '../../tests/support/records';
 import { interceptRequests, startSignedInDevice, syncDevices } from '../../tests/support/sync';
-import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
+import { setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses } from '../../tests/support/sync-server';
 
 const POSITION = { id: 'load', lat: 42, lon: -93 };

@@ -3,7 +3,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { insertTransaction } from '../../tests/support/records';
 import { startPostgresServer } from '../../tests/support/server';
-import { createTestEmail, startDevice, stopDevices } from '../../tests/support/sync';
+import { startDevice, stopDevices } from '../../tests/support/sync';
+import { createTestEmail } from '../../tests/support/test-email';
 
 const TIMEOUT_MS = 2000;
 let server;

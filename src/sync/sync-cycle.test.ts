@@ -7,6 +7,7 @@ import { createDeviceCart, updateCartSettings } from '@/db/repositories/carts';
 import { updateRecord } from '@/db/repositories/records';
 
 import { loadDemoSeason } from '../../dev/demo/load-demo-season';
+import { enableFakeClock } from '../../tests/support/clock';
 import { insertField, insertTransaction } from '../../tests/support/records';
 import {
   createConnectedServices,
@@ -18,7 +19,7 @@ import {
   startSignedInDevice,
   syncDevices,
 } from '../../tests/support/sync';
-import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
+import { setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
 
 const fixture = setUpSyncFixture();

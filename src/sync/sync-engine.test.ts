@@ -1,4 +1,5 @@
 import { createNodeServices } from '../../dev/node/create-node-services';
+import { enableFakeClock } from '../../tests/support/clock';
 import { insertTransaction } from '../../tests/support/records';
 import {
   dropRequest,
@@ -8,7 +9,7 @@ import {
   startSignedInDevice,
   stopDevices,
 } from '../../tests/support/sync';
-import { enableFakeClock, setUpSyncFixture } from '../../tests/support/sync-fixture';
+import { setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { getBackupState } from './backup-summary';
 
 const fixture = setUpSyncFixture();

@@ -9,8 +9,9 @@ import { advanceTime, enterText, pressButton } from '../support/screens/interact
 import { renderApp } from '../support/screens/render-app';
 import { renderConnectedCart } from '../support/screens/render-cart';
 import { signInAs, workerServer } from '../support/screens/worker-server';
-import { createConnectedServices, createTestEmail, recordRequestPaths } from '../support/sync';
+import { createConnectedServices, recordRequestPaths } from '../support/sync';
 import { grantLicenses, listServerRecords } from '../support/sync-server';
+import { createTestEmail } from '../support/test-email';
 
 const SCALE = { scaleDeviceId: 'scale-1', scaleName: 'Scale' };
 let email;

@@ -10,7 +10,8 @@ import { pairTestScale } from '../support/scale';
 import { advanceTime, chooseOption, enterText, pressButton } from '../support/screens/interactions';
 import { renderApp } from '../support/screens/render-app';
 import { signInAs, workerServer } from '../support/screens/worker-server';
-import { createTestEmail, recordRequestPaths } from '../support/sync';
+import { recordRequestPaths } from '../support/sync';
+import { createTestEmail } from '../support/test-email';
 
 let ownerEmail, owner, tabletServices, tablet, cartId;
 

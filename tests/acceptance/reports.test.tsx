@@ -7,8 +7,8 @@ import { getDocumentText, getOctoberTime, insertCornLoads, insertFieldWithTerms 
 import { advanceTime, chooseOption, enterText, pressButton } from '../support/screens/interactions';
 import { assumePlan, renderApp } from '../support/screens/render-app';
 import { signInAs, workerServer } from '../support/screens/worker-server';
-import { createTestEmail } from '../support/sync';
 import { grantLicenses } from '../support/sync-server';
+import { createTestEmail } from '../support/test-email';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'America/Chicago' }] }));

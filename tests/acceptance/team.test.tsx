@@ -6,8 +6,8 @@ import { insertTransaction } from '../support/records';
 import { advanceTime, enterText, pressButton } from '../support/screens/interactions';
 import { renderApp } from '../support/screens/render-app';
 import { signInAs, workerServer } from '../support/screens/worker-server';
-import { createTestEmail } from '../support/sync';
 import { listServerRecords } from '../support/sync-server';
+import { createTestEmail } from '../support/test-email';
 
 let ownerEmail, memberEmail, owner;
 

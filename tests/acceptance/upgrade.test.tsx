@@ -5,8 +5,8 @@ import { addTeamMember, setLicenseCount, signInClient } from '../../dev/server/i
 import { advanceTime, chooseOption, pressButton } from '../support/screens/interactions';
 import { renderApp } from '../support/screens/render-app';
 import { signInAs, workerServer } from '../support/screens/worker-server';
-import { createTestEmail } from '../support/sync';
 import { grantLicenses } from '../support/sync-server';
+import { createTestEmail } from '../support/test-email';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 

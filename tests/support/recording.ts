@@ -11,11 +11,9 @@ import { startAppRuntime, type AppRuntime } from '@/runtime/app-runtime';
 import type { ScalePairing } from '@/scale/scale-events';
 
 import { createNodeServices } from '../../dev/node/create-node-services';
-import { pairTestScale } from './scale';
+import { START_TIME } from './clock';
+import { pairTestScale, SETTLE_MS } from './scale';
 
-const START_TIME = new Date(2026, 9, 14, 14, 40);
-/** Long enough for a constant weight to become stable. */
-export const SETTLE_MS = 4000;
 /** Long enough for a reconnection and a stable weight after it. */
 export const RECONNECT_MS = 10_000;
 

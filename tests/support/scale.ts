@@ -5,6 +5,9 @@ import type { ScaleEvent, ScalePairing } from '@/scale/scale-events';
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { MANUAL_SCALE } from '../../dev/services/fake-scale';
 
+/** Long enough for a constant weight to become stable. */
+export const SETTLE_MS = 4000;
+
 /**
  * Pairs FakeScale's manually driven scale, and creates the device's cart unless the role is `watch`. It resolves after
  * the first frame, so set the starting weight before the call. In a screen test, wrap it in `act`.

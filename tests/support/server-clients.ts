@@ -1,17 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
 import type { SignInRequest } from '@cartload/domain/api/auth';
 import type { PullResponse, PushRequest } from '@cartload/domain/api/sync';
 import type { EntityName } from '@cartload/domain/entities/registry';
 
 import { addTeamMember, setLicenseCount, signInClient, type InjectedClient } from '../../dev/server/injected-client';
 import type { TestServer } from './server';
+import { createTestEmail } from './test-email';
 
 type Device = Partial<SignInRequest>;
 
 /** Signs in the owner of a new farm, which is on the free plan when licenseCount is 0. */
 export async function createOwner(server: TestServer, licenseCount = 0, device?: Device): Promise<InjectedClient> {
-  const owner = await signInClient(server.app, `${randomUUID()}@example.com`, device);
+  const owner = await signInClient(server.app, createTestEmail(), device);
   if (licenseCount > 0) owner.account = await setLicenseCount(owner, licenseCount);
   return owner;
 }

@@ -20,11 +20,3 @@ export function describeOnBothStores(
     });
   }
 }
-
-/** Moves Date forward by durationMs and stops it there. Timers stay real, because sockets need them. */
-export function advanceClock(durationMs: number): void {
-  jest.useFakeTimers({
-    now: Date.now() + durationMs,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate', 'setTimeout', 'clearTimeout'],
-  });
-}

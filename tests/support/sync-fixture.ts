@@ -3,7 +3,8 @@ import type { FastifyInstance } from 'fastify';
 
 import { buildDevServer } from '../../dev/server/build-dev-server';
 import { createMemoryStore } from '../../dev/server/memory-store';
-import { createTestEmail, stopDevices } from './sync';
+import { stopDevices } from './sync';
+import { createTestEmail } from './test-email';
 
 /** Registers the hooks of a test file with one in-memory server. Each test gets a new user's email. */
 export function setUpSyncFixture() {
@@ -20,9 +21,4 @@ export function setUpSyncFixture() {
   });
   afterAll(() => fixture.app?.close());
   return fixture;
-}
-
-/** Fakes the clock and timeouts, but not the scheduling that the server needs to answer. */
-export function enableFakeClock() {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 }

@@ -3,6 +3,7 @@ import type { EntityName } from '@cartload/domain/entities/registry';
 import type { FastifyInstance } from 'fastify';
 
 import { setLicenseCount, signInClient } from '../../dev/server/injected-client';
+import { pullEntity } from './server-clients';
 
 export async function grantLicenses(app: FastifyInstance, email: string, licenseCount: number): Promise<void> {
   await setLicenseCount(await signInClient(app, email, { clientType: 'desktop' }), licenseCount);
@@ -10,12 +11,5 @@ export async function grantLicenses(app: FastifyInstance, email: string, license
 
 /** Returns the stored records of the user's current farm, tombstones included. */
 export async function listServerRecords(app: FastifyInstance, email: string, entityName: EntityName) {
-  const { callRoute } = await signInClient(app, email, { clientType: 'desktop' });
-  let page = await callRoute('pullRecords', { query: {} });
-  const records: unknown[] = page.records[entityName] ?? [];
-  while (page.hasMore) {
-    page = await callRoute('pullRecords', { query: { since: page.cursor } });
-    records.push(...(page.records[entityName] ?? []));
-  }
-  return records;
+  return pullEntity(await signInClient(app, email, { clientType: 'desktop' }), entityName);
 }

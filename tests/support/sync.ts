@@ -1,5 +1,4 @@
 // Simulated devices that run the app's account runtime against a server.
-import { randomUUID } from 'node:crypto';
 
 import type { EntityName } from '@cartload/domain/entities/registry';
 import type { FastifyInstance, InjectOptions } from 'fastify';
@@ -13,11 +12,6 @@ import type { Services } from '@/services/services';
 import { createNodeServices, type NodeServices } from '../../dev/node/create-node-services';
 
 type DeviceServices = Omit<NodeServices, 'openSqlDriver'> & Pick<Services, 'openSqlDriver'>;
-
-/** A new user, so that tests can share one server. */
-export function createTestEmail(): string {
-  return `${randomUUID()}@example.com`;
-}
 
 /** Delivers requests to app without a socket, and keeps cookies as a browser does. */
 function createInjectedTransport(app: FastifyInstance): Fetch {

@@ -6,13 +6,11 @@ import { startAppRuntime, type AppRuntime } from '@/runtime/app-runtime';
 
 import type { NodeServices } from '../../dev/node/create-node-services';
 import { setLicenseCount, signInClient } from '../../dev/server/injected-client';
-import { pairTestScale } from './scale';
+import { enableFakeClock } from './clock';
+import { pairTestScale, SETTLE_MS } from './scale';
 import { createConnectedServices, interceptRequests } from './sync';
-import { enableFakeClock } from './sync-fixture';
 
 const STEP_MS = 100;
-/** Long enough for a constant weight to become stable. */
-const SETTLE_MS = 4000;
 
 const openRequests: Promise<unknown>[] = [];
 let runningRuntime: AppRuntime | undefined;

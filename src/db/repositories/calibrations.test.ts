@@ -1,4 +1,5 @@
-import { advanceTime, SETTLE_MS, startTestCart } from '../../../tests/support/recording';
+import { advanceTime, startTestCart } from '../../../tests/support/recording';
+import { SETTLE_MS } from '../../../tests/support/scale';
 import { listCalibrations, saveScaleCalibration } from './calibrations';
 
 let cart;

@@ -1,7 +1,8 @@
 import { saveTruckEmptiedAt } from '@/db/repositories/truck-loads';
 
-import { advanceTime, SETTLE_MS, startTestCart } from '../../../tests/support/recording';
+import { advanceTime, startTestCart } from '../../../tests/support/recording';
 import { insertTransaction, insertTruck } from '../../../tests/support/records';
+import { SETTLE_MS } from '../../../tests/support/scale';
 import { getEmptiedAt } from './truck-fill';
 
 const MINUTE_MS = 60_000;

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { addTeamMember, setLicenseCount, signInClient } from '../../../dev/server/injected-client';
-import { createTestEmail, dropRequest, interceptRequests } from '../../../tests/support/sync';
-import { enableFakeClock, setUpSyncFixture } from '../../../tests/support/sync-fixture';
+import { enableFakeClock } from '../../../tests/support/clock';
+import { dropRequest, interceptRequests } from '../../../tests/support/sync';
+import { setUpSyncFixture } from '../../../tests/support/sync-fixture';
 import { advanceTime, createTrackedServices, startSignedInApp } from '../../../tests/support/team';
+import { createTestEmail } from '../../../tests/support/test-email';
 
 const TEAM_PLAN_ID = 'cartload.pro.yearly.3';
 const fixture = setUpSyncFixture();

@@ -6,10 +6,8 @@ import { listRecords } from '@/db/repositories/records';
 import { createLauncher } from '@/runtime/launcher';
 
 import { createNodeServices } from '../../../dev/node/create-node-services';
+import { START_TIME } from '../clock';
 import { advanceTime } from './interactions';
-
-/** The clock at the start of every screen test: an afternoon in the 2026 season, local time. */
-const START_TIME = new Date(2026, 9, 14, 14, 40);
 
 let runningRuntime = null;
 

@@ -1,11 +1,8 @@
 import { act } from '@testing-library/react-native';
 
-import { pairTestScale } from '../scale';
+import { pairTestScale, SETTLE_MS } from '../scale';
 import { advanceTime } from './interactions';
 import { renderApp } from './render-app';
-
-/** Long enough for a constant weight to become stable. */
-const SETTLE_MS = 4000;
 
 /** Opens the Cart screen with FakeScale connected and stable at weightLb. */
 export async function renderConnectedCart({ weightLb = 30_000, role = 'record', ...appOptions } = {}) {
