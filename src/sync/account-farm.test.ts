@@ -1,23 +1,20 @@
-import { createDeviceCart, findDeviceCart, getNextLoadNumber, takeOverCart } from '@/db/repositories/carts';
+import { getNextLoadNumber, takeOverCart } from '@/db/repositories/carts';
 import { updateRecord } from '@/db/repositories/records';
-import { countOtherFarmUnsyncedLoads } from '@/db/repositories/sync-outbox';
 
 import { enableFakeClock } from '../../tests/support/clock';
-import { insertTransaction } from '../../tests/support/records';
 import {
-  createConnectedServices,
-  dropResponse,
-  interceptRequests,
-  startDevice,
-  startSignedInDevice,
-  syncDevices,
-} from '../../tests/support/sync';
+  CART_SETUP,
+  createCart,
+  getDeviceCart,
+  listLoadIds,
+  recordLoad,
+  renameFarm,
+  SCALE,
+} from '../../tests/support/device-records';
+import { createConnectedServices, startDevice, startSignedInDevice, syncDevices } from '../../tests/support/sync';
 import { setUpSyncFixture } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
 import { createTestEmail } from '../../tests/support/test-email';
-
-const SCALE = { scaleDeviceId: 'scale-1', scaleName: 'Scale' };
-const CART_SETUP = { ...SCALE, calibrationFactor: 1.02, tareOffsetLb: 1200 };
 
 const fixture = setUpSyncFixture();
 let tablet;
@@ -26,31 +23,6 @@ beforeEach(async () => {
   enableFakeClock();
   tablet = await startDevice(createConnectedServices(fixture.app));
 });
-
-function createCart(device) {
-  return device.write(async (scope) => {
-    const { id } = await createDeviceCart(scope, device.deviceId, SCALE);
-    return updateRecord(scope, 'carts', id, CART_SETUP);
-  });
-}
-
-function getDeviceCart(device) {
-  return findDeviceCart(device.getCatalog().carts, device.deviceId);
-}
-
-function recordLoad(device, id, values) {
-  jest.setSystemTime(Date.now() + 1000);
-  return device.write((scope) => insertTransaction(scope, { id, ...values }));
-}
-
-function renameFarm(device, name) {
-  jest.setSystemTime(Date.now() + 1000);
-  return device.write((scope) => updateRecord(scope, 'farms', scope.farmId, { name }));
-}
-
-async function listLoadIds(device) {
-  return (await device.listRecords('transactions')).map(({ id }) => id).sort();
-}
 
 async function listServerLoadIds(email = fixture.email) {
   return (await listServerRecords(fixture.app, email, 'transactions')).map(({ id }) => id).sort();
@@ -212,108 +184,4 @@ test('the records of a deleted account stay on the phone and join the next accou
   const nextEmail = createTestEmail();
   await tablet.signIn(nextEmail);
   expect([await listServerLoadIds(), await listServerLoadIds(nextEmail)]).toEqual([[], ['load']]);
-});
-
-describe('a team', () => {
-  let owner;
-  let ownerEmail;
-
-  beforeEach(async () => {
-    ownerEmail = createTestEmail();
-    await grantLicenses(fixture.app, ownerEmail, 3);
-    owner = await startSignedInDevice(fixture.app, ownerEmail);
-    await createCart(owner);
-    await recordLoad(owner, 'team');
-    await syncDevices(owner);
-    await createCart(tablet);
-    await recordLoad(tablet, 'own');
-    await tablet.signIn(fixture.email);
-  });
-
-  async function joinTeam(shouldMoveRecords) {
-    const { code } = await owner.api.callRoute('createInvite', {});
-    await tablet.accountActions.joinTeam(code, { shouldMoveRecords });
-    await syncDevices(tablet, owner);
-  }
-
-  test('receives none of a new member’s records unless asked', async () => {
-    await joinTeam(false);
-    expect([await listLoadIds(tablet), await listLoadIds(owner)]).toEqual([['team'], ['team']]);
-  });
-
-  test('receives the records that a new member moves', async () => {
-    await joinTeam(true);
-    expect(await listLoadIds(owner)).toEqual(['own', 'team']);
-  });
-
-  test.each([true, false])(
-    'gets the member’s cart under its own name when shouldMoveRecords is %s',
-    async (shouldMoveRecords) => {
-      await joinTeam(shouldMoveRecords);
-      expect(owner.getCatalog().carts).toMatchObject([
-        { name: 'Cart 1' },
-        { name: 'Cart 2', recordingDeviceId: tablet.deviceId, ...CART_SETUP },
-      ]);
-    },
-  );
-
-  test('keeps its farm name and test weights when records are moved', async () => {
-    await renameFarm(tablet, 'Hired hand');
-    await tablet.write((scope) => updateRecord(scope, 'crops', 'crop-corn', { testWeightLbPerBu: 50 }));
-    await joinTeam(true);
-    expect(owner.getCatalog().farm.name).toBe('My farm');
-    expect(owner.getCatalog().crops.find(({ id }) => id === 'crop-corn').testWeightLbPerBu).toBe(56);
-  });
-
-  test.each(['/team/join', '/me/switch-farm'])('receives moved records after a lost response of %s', async (path) => {
-    const removeInterceptor = interceptRequests(tablet.services, path, dropResponse);
-    await expect(joinTeam(true)).rejects.toThrow();
-    removeInterceptor();
-    await syncDevices(await startDevice(tablet.services));
-    expect(await listServerLoadIds(ownerEmail)).toEqual(['own', 'team']);
-  });
-
-  test('is not joined with a wrong code', async () => {
-    await expect(tablet.accountActions.joinTeam('AAAA-AAAA', { shouldMoveRecords: true })).rejects.toMatchObject({
-      code: 'invalidInvite',
-    });
-    expect(await listLoadIds(tablet)).toEqual(['own']);
-  });
-
-  test('keeps the last loads of a member who leaves, whose own farm returns', async () => {
-    await joinTeam(false);
-    await recordLoad(tablet, 'last');
-    await tablet.accountActions.leaveTeam();
-    expect([await listLoadIds(tablet), await listServerLoadIds(ownerEmail)]).toEqual([['own'], ['last', 'team']]);
-  });
-
-  describe('that removes an offline member', () => {
-    beforeEach(async () => {
-      await joinTeam(false);
-      tablet.services.network.setOnline(false);
-      await recordLoad(tablet, 'before');
-      await owner.api.callRoute('removeMember', { params: { uid: tablet.session.getState().account.uid } });
-      await recordLoad(tablet, 'after');
-      tablet.services.network.setOnline(true);
-      await syncDevices(tablet);
-    });
-
-    test('receives the loads recorded before the removal', async () => {
-      expect(await listServerLoadIds(ownerEmail)).toEqual(['before', 'team']);
-    });
-
-    test('leaves none of its loads in the member’s own farm', async () => {
-      expect([await listLoadIds(tablet), await listServerLoadIds()]).toEqual([['own'], ['own']]);
-    });
-
-    test('leaves the member’s cart recording', () => {
-      expect(getDeviceCart(tablet)).toMatchObject(CART_SETUP);
-    });
-
-    test('receives the later loads when the member returns', async () => {
-      expect(await tablet.farmData.read(countOtherFarmUnsyncedLoads)).toBe(1);
-      await joinTeam(false);
-      expect(await listLoadIds(owner)).toEqual(['after', 'before', 'team']);
-    });
-  });
 });
