@@ -30,7 +30,7 @@ export interface ServerOptions extends Omit<RouteContext, 'addRoute' | 'sessionT
   log: LogOptions;
   /** The web export to serve as the desktop site. */
   siteDirectory?: string;
-  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies?: string[];
 }
 

@@ -21,11 +21,11 @@ const ORDERS = [
   [2, 1, 0],
 ];
 
-const appStore = createAppStoreSigner();
-const forger = createAppStoreSigner();
+const trustedSigner = createAppStoreSigner();
+const untrustedSigner = createAppStoreSigner();
 const receiptVerifier = createAppStoreVerifier({
   ...APP,
-  rootCertificates: [appStore.rootCertificate],
+  rootCertificates: [trustedSigner.rootCertificate],
   checksRevocation: false,
 });
 
@@ -37,7 +37,7 @@ function declareBillingTests(server) {
     owner = await createOwner(server);
   });
 
-  function signTransaction(values = {}, signer = appStore) {
+  function signTransaction(values = {}, signer = trustedSigner) {
     return signer.signPayload({
       bundleId: APP.bundleId,
       environment: 'Production',
@@ -57,7 +57,7 @@ function declareBillingTests(server) {
     client.callRoute('submitReceipt', { body: { signedTransaction } });
   const getEntitlement = async (client = owner) => (await client.callRoute('getAccount')).entitlement;
 
-  async function sendNotification(notificationType, values, signer = appStore) {
+  async function sendNotification(notificationType, values, signer = trustedSigner) {
     const signedTransactionInfo = values && signTransaction(values, signer);
     const data = { ...APP, environment: 'Production', signedTransactionInfo };
     const signedPayload = signer.signPayload({ notificationType, signedDate: NOW_MS, data });
@@ -98,15 +98,15 @@ function declareBillingTests(server) {
     expect((await submitReceipt(signTransaction({ expiresDate: getDayMs(-1) }))).entitlement.tier).toBe('free');
   });
 
-  function alterTransaction() {
+  function createTamperedReceipt() {
     const [header, , signature] = signTransaction().split('.');
     const [, payload] = signTransaction({ productId: 'cartload.pro.yearly.10' }).split('.');
     return [header, payload, signature].join('.');
   }
 
   test.each([
-    ['signed under another root', () => signTransaction({}, forger)],
-    ['altered after signing', alterTransaction],
+    ['signed under another root', () => signTransaction({}, untrustedSigner)],
+    ['altered after signing', createTamperedReceipt],
     ['from the Xcode environment', () => signTransaction({ environment: 'Xcode' })],
     ['for another app', () => signTransaction({ bundleId: 'com.example.other' })],
     ['for an unknown product', () => signTransaction({ productId: 'cartload.pro.yearly.999' })],
@@ -119,9 +119,9 @@ function declareBillingTests(server) {
   });
 
   test("another farm's receipt grants nothing", async () => {
-    const neighbor = await createOwner(server);
-    await expect(submitReceipt(signTransaction(), neighbor)).rejects.toMatchObject({ code: 'otherFarmReceipt' });
-    expect((await getEntitlement(neighbor)).tier).toBe('free');
+    const otherOwner = await createOwner(server);
+    await expect(submitReceipt(signTransaction(), otherOwner)).rejects.toMatchObject({ code: 'otherFarmReceipt' });
+    expect((await getEntitlement(otherOwner)).tier).toBe('free');
   });
 
   test('a receipt replayed after its refund grants nothing', async () => {
@@ -130,7 +130,7 @@ function declareBillingTests(server) {
   });
 
   test('a forged notification grants nothing', async () => {
-    await expect(sendNotification('SUBSCRIBED', {}, forger)).rejects.toMatchObject({ code: 'invalidReceipt' });
+    await expect(sendNotification('SUBSCRIBED', {}, untrustedSigner)).rejects.toMatchObject({ code: 'invalidReceipt' });
     expect((await getEntitlement()).tier).toBe('free');
   });
 

@@ -10,7 +10,7 @@ const SESSION_ROUTE_NAMES = Object.keys(API_ROUTES).filter((routeName) => !API_R
 const params = { id: 'first-farm-cart' };
 
 describeOnBothStores('farm isolation', (server) => {
-  let owner, member, neighbor, transaction, settingsChange;
+  let owner, member, otherOwner, transaction, settingsChange;
 
   beforeAll(async () => {
     ({ owner, member } = await createTeam(server));
@@ -21,7 +21,7 @@ describeOnBothStores('farm isolation', (server) => {
   });
 
   beforeEach(async () => {
-    neighbor = await createOwner(server, 3, { deviceId: owner.deviceId });
+    otherOwner = await createOwner(server, 3, { deviceId: owner.deviceId });
   });
 
   async function readFirstFarm() {
@@ -62,7 +62,7 @@ describeOnBothStores('farm isolation', (server) => {
     const [request, expectedErrorCode] = buildCrossFarmRequest(routeName);
     const firstFarm = await readFirstFarm();
 
-    const [result] = await Promise.allSettled([neighbor.callRoute(routeName, request)]);
+    const [result] = await Promise.allSettled([otherOwner.callRoute(routeName, request)]);
 
     expect(result.reason?.code).toBe(expectedErrorCode);
     expect(JSON.stringify(result.value ?? {})).not.toMatch(new RegExp(`${owner.account.farmId}|${params.id}`));
@@ -70,20 +70,20 @@ describeOnBothStores('farm isolation', (server) => {
   });
 
   test("a record with another farm's farmId is rejected", async () => {
-    const { rejections } = await pushBatch(neighbor, { transactions: [editRecord(transaction, { deleted: true })] });
+    const { rejections } = await pushBatch(otherOwner, { transactions: [editRecord(transaction, { deleted: true })] });
     expect(rejections).toMatchObject([{ id: transaction.id, reason: 'invalid' }]);
     expect(await pullEntity(owner, 'transactions')).toEqual([transaction]);
   });
 
   test('two farms can hold different records with one id', async () => {
-    const transactions = [buildTransaction(neighbor, { id: transaction.id, weightLb: 1 })];
-    await pushBatch(neighbor, { transactions });
-    expect(await pullEntity(neighbor, 'transactions')).toEqual(transactions);
+    const transactions = [buildTransaction(otherOwner, { id: transaction.id, weightLb: 1 })];
+    await pushBatch(otherOwner, { transactions });
+    expect(await pullEntity(otherOwner, 'transactions')).toEqual(transactions);
     expect(await pullEntity(owner, 'transactions')).toEqual([transaction]);
   });
 
   test('an export key reads only its own farm', async () => {
-    const { key } = await neighbor.callRoute('createExportKey');
+    const { key } = await otherOwner.callRoute('createExportKey');
     const response = await server.app.inject({
       url: '/reports/transactions.csv',
       query: { key, farmId: owner.account.farmId },

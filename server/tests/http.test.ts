@@ -65,10 +65,10 @@ describe('rate limits', () => {
   });
 
   test('other traffic from the same address does not limit a session', async () => {
-    const neighbor = await createOwner(server);
+    const otherOwner = await createOwner(server);
     await exhaustSessionLimit();
     await exhaustAddressLimit();
-    expect(await neighbor.callRoute('getAccount')).toEqual(neighbor.account);
+    expect(await otherOwner.callRoute('getAccount')).toEqual(otherOwner.account);
   });
 
   test('neither an invalid token nor X-Forwarded-For escapes the limit of an address', async () => {

@@ -86,11 +86,19 @@ describeOnBothStores('invites', (server) => {
     await expect(joinTeam(member, code)).rejects.toMatchObject({ code: 'invalidInvite' });
   });
 
-  test('with every license in use, codes are neither created nor accepted', async () => {
-    await createMember(server, owner);
-    await createMember(server, owner);
-    await expect(owner.callRoute('createInvite')).rejects.toMatchObject({ code: 'noLicenseAvailable' });
-    await expect(joinTeam(invitee, code)).rejects.toMatchObject({ code: 'noLicenseAvailable' });
+  describe('with every license in use', () => {
+    beforeEach(async () => {
+      await createMember(server, owner);
+      await createMember(server, owner);
+    });
+
+    test('no code is created', async () => {
+      await expect(owner.callRoute('createInvite')).rejects.toMatchObject({ code: 'noLicenseAvailable' });
+    });
+
+    test('no code is accepted', async () => {
+      await expect(joinTeam(invitee, code)).rejects.toMatchObject({ code: 'noLicenseAvailable' });
+    });
   });
 
   test('a code is refused once the plan has fewer than three licenses', async () => {

@@ -39,8 +39,11 @@ describeOnBothStores('members', (server) => {
     });
   });
 
-  test('the owner can neither leave nor be removed', async () => {
+  test('the owner cannot leave', async () => {
     await expect(owner.callRoute('leaveTeam')).rejects.toMatchObject({ code: 'ownerCannotLeave' });
+  });
+
+  test('the owner cannot be removed', async () => {
     await expect(removeMember(owner, owner)).rejects.toMatchObject({ code: 'ownerCannotLeave' });
   });
 

@@ -48,8 +48,11 @@ test.each(PAGE_PATHS)('reloading %s returns the app', async (url) => {
   expect(await requestPage(url)).toMatchObject({ statusCode: 200, body: INDEX_HTML });
 });
 
-test('the page is revalidated, and hashed files are cached for good', async () => {
+test('the page is revalidated on every request', async () => {
   expect((await requestPage('/totals')).headers['cache-control']).toBe('no-cache');
+});
+
+test('a file with a content hash is cached as immutable', async () => {
   expect((await server.app.inject(`/${BUNDLE_NAME}`)).headers['cache-control']).toContain('immutable');
 });
 

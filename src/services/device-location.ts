@@ -27,11 +27,11 @@ function waitForPosition(): Promise<Position | null> {
   const requestedAtMs = Date.now();
 
   return new Promise((resolve) => {
-    const timer = setTimeout(() => finish(null), POSITION_TIMEOUT_MS);
+    const timer = setTimeout(() => resolvePosition(null), POSITION_TIMEOUT_MS);
     // In the background, iOS delivers fixes only to the task.
     const unsubscribe = subscribeToTaskFixes(handleFixOfUnknownAge);
 
-    function finish(position: Position | null): void {
+    function resolvePosition(position: Position | null): void {
       clearTimeout(timer);
       unsubscribe();
       resolve(position);
@@ -39,8 +39,9 @@ function waitForPosition(): Promise<Position | null> {
 
     function handleFreshFix({ coords }: LocationObject): void {
       // Android pauses the timer in the background.
-      if (Date.now() - requestedAtMs > POSITION_TIMEOUT_MS) finish(null);
-      else if ((coords.accuracy ?? 0) <= MAX_FIX_ERROR_M) finish({ lat: coords.latitude, lon: coords.longitude });
+      if (Date.now() - requestedAtMs > POSITION_TIMEOUT_MS) resolvePosition(null);
+      else if ((coords.accuracy ?? 0) <= MAX_FIX_ERROR_M)
+        resolvePosition({ lat: coords.latitude, lon: coords.longitude });
     }
 
     function handleFixOfUnknownAge(fix: LocationObject): void {

@@ -21,7 +21,7 @@ import { createTestEmail } from '../../tests/support/test-email';
 
 const fixture = setUpSyncFixture();
 
-// The clock stands still otherwise, so equal offsets produce ties.
+// The fake clock does not advance otherwise, so equal offsets produce ties.
 const changeArbitrary = fc.record({
   kind: fc.constantFrom('insert', 'edit', 'edit', 'delete'),
   recordIndex: fc.nat(3),
@@ -76,7 +76,7 @@ async function syncWithFaults(device, requests, versionsById) {
   removeInterceptor();
 }
 
-async function checkConvergence(steps) {
+async function expectConvergence(steps) {
   const email = createTestEmail();
   await grantLicenses(fixture.app, email, 1);
   const devices = [await startManualDevice(email), await startManualDevice(email), await startManualDevice(email)];
@@ -106,7 +106,7 @@ async function checkConvergence(steps) {
 test('three devices with wrong clocks and an unreliable network converge on the latest version of every record', async () => {
   enableFakeClock();
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 30 });
-  await fc.assert(fc.asyncProperty(stepsArbitrary, checkConvergence).afterEach(stopDevices), {
+  await fc.assert(fc.asyncProperty(stepsArbitrary, expectConvergence).afterEach(stopDevices), {
     seed: 2026,
     numRuns: 20,
   });

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { strFromU8, unzipSync } from 'fflate';
 import { Share } from 'react-native';
 
-import { getDocumentText, getOctoberTime, insertCornLoads, insertFieldWithTerms } from '../support/reports';
+import { getDocumentText, getOctoberTime, insertCornLoads, insertFieldAndSeason } from '../support/reports';
 import { advanceTime, chooseOption, enterText, pressButton } from '../support/screens/interactions';
 import { assumePlan, renderApp } from '../support/screens/render-app';
 import { signInAs, workerServer } from '../support/screens/worker-server';
@@ -14,8 +14,8 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'America/Chicago' }] }));
 
 async function seedHarvest(scope) {
-  await insertFieldWithTerms(scope, { id: 'north' }, { acres: 5, landlordName: 'Anna Berg', landlordSharePct: 50 });
-  await insertFieldWithTerms(scope, { id: 'south', name: 'South 40' }, {});
+  await insertFieldAndSeason(scope, { id: 'north' }, { acres: 5, landlordName: 'Anna Berg', landlordSharePct: 50 });
+  await insertFieldAndSeason(scope, { id: 'south', name: 'South 40' }, {});
   await insertCornLoads(scope, [
     { id: 'load', loadNumber: 312, moisturePct: 15 },
     { moisturePct: 32 },

@@ -42,7 +42,7 @@ export async function insertCornLoads(scope: FarmScope, overrides: Partial<Trans
   }
 }
 
-export async function insertFieldWithTerms(
+export async function insertFieldAndSeason(
   scope: FarmScope,
   field: Partial<Field>,
   terms: Partial<FieldSeasonTerms>,

@@ -7,7 +7,7 @@ import { pushRecords } from '../services/sync/push';
 import type { RecordChange } from '../store/store';
 import type { RouteContext } from './route-context';
 
-/** Joins the records' JSON as text, which spares parsing and serializing every record of a restore. */
+/** Joins the records' JSON as text, which avoids parsing and serializing every record of a restore. */
 function serializePullResponse(properties: Omit<PullResponse, 'records'>, changes: RecordChange[]): string {
   const entities = Object.entries(groupBy(changes, (change) => change.entityName)).map(
     ([entityName, group]) => `"${entityName}":[${group.map((change) => change.json).join(',')}]`,

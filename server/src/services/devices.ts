@@ -16,7 +16,7 @@ function isNewBackupDevice({ role, access, session, farmState }: Caller): boolea
   return isOwnerPhone && access === 'full' && farmState.backupDeviceId !== session.deviceId;
 }
 
-/** Keeps backupDeviceId on the owner's most recently synced phone, which is then in place when Pro lapses. */
+/** Keeps backupDeviceId on the owner's most recently synced phone, so that it is already set when Pro lapses. */
 export async function trackBackupDevice(store: Store, caller: Caller): Promise<void> {
   if (!isNewBackupDevice(caller)) return;
   await store.runTransaction([caller.farmId], async (queries) => {

@@ -73,7 +73,7 @@ async function redeemInvite(queries: Queries, sessionId: string, farmId: string,
 
   const memberships = await queries.memberships.listRows({ farmId });
   const endedAt = memberships.find((membership) => membership.uid === uid)?.endedAt;
-  // A removed member must not return with a spare code from before the removal.
+  // A removed member must not return with an unused code from before the removal.
   if (endedAt && invite.createdAt < endedAt) throw new ApiError('invalidInvite', INVALID_INVITE_MESSAGE);
   if (currentFarmId !== ownFarmId || farmId === ownFarmId) {
     throw new ApiError('alreadyInTeam', `The user belongs to the team of farm ${currentFarmId}`);

@@ -23,7 +23,7 @@ export interface RecordCopy {
   includesSettings: boolean;
 }
 
-/** Activates targetFarmId. deviceId continues to record there, and recordCopy names records to bring along. */
+/** Activates targetFarmId. deviceId continues to record there, and recordCopy selects the records to copy. */
 export async function switchActiveFarm(
   scope: FarmScope,
   deviceId: string,

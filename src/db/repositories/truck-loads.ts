@@ -8,7 +8,7 @@ import { findRecord, matchLiveRecords, upsertRecord } from './records';
 
 /** Another cart's clock can be this far ahead. A load dated later than that is not on the truck now. */
 const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
-/** Longer than a loaded truck waits out rain. Older loads have left it, even if nobody pressed Empty. */
+/** Longer than a rain delay with a loaded truck. Older loads have left it, even if nobody pressed Empty. */
 const MAX_LOAD_AGE_MS = 21 * DAY_MS;
 
 export interface TruckLoad {

@@ -48,7 +48,7 @@ export function createFieldSuggester({ farmData, recorder, scale, services }: Su
   return {
     state,
 
-    /** Withholds fieldId until the operator selects another field. */
+    /** Suppresses fieldId until the operator selects another field. */
     dismissField(fieldId: string): void {
       dismissedFieldIds.add(fieldId);
       state.setState({ fieldId: null });

@@ -92,7 +92,7 @@ describe('getHarvestActivity', () => {
         expect(sum(loadCountsByHour)).toBe(totals.loadCount);
       });
     });
-    await fc.assert(property, { numRuns: 30 });
+    await fc.assert(property, { seed: 1, numRuns: 30 });
   });
 });
 

@@ -11,7 +11,7 @@ import { getApiErrorCode, isPlanRequiredError } from '../api-error';
 import type { SessionState } from '../session-state';
 import type { SyncEngine } from '../sync-engine';
 
-/** How long a report that is unanswered, or refused for the plan or the device's access, holds back the next one. */
+/** How long a report that is unanswered, or refused for the plan or the device's access, delays the next one. */
 const RETRY_DELAY_MS = 10_000;
 
 interface PublisherDependencies {

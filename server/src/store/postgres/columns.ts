@@ -15,7 +15,7 @@ export function formatIsoTimestamp(columnName: string): string {
 
 /**
  * The expression for the current row of table as JSON, with the TypeScript property names and no serverUpdatedAt.
- * It is plain text made of the schema's names, which spares rendering a fragment per column on every request.
+ * It is plain text made of the schema's names, which avoids rendering a fragment per column on every request.
  */
 export function buildRowJson(table: PgTable): SQL {
   const properties = Object.entries(getTableColumns(table))

@@ -6,7 +6,7 @@ import {
   getDocumentText,
   getOctoberTime,
   insertCornLoads,
-  insertFieldWithTerms,
+  insertFieldAndSeason,
   MARKUP_NAME,
   SEASON_YEAR,
 } from '../../../../tests/support/reports';
@@ -20,8 +20,8 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(getOctoberTime(20)) });
   farmData = await openTestFarmData();
   await farmData.write(async (scope) => {
-    await insertFieldWithTerms(scope, { id: 'north' }, { insuranceUnit: '0001-0002', acres: 80 });
-    await insertFieldWithTerms(scope, { id: 'south', name: MARKUP_NAME }, { insuranceUnit: '0001-0002' });
+    await insertFieldAndSeason(scope, { id: 'north' }, { insuranceUnit: '0001-0002', acres: 80 });
+    await insertFieldAndSeason(scope, { id: 'south', name: MARKUP_NAME }, { insuranceUnit: '0001-0002' });
     await insertDestination(scope, { id: 'bin', locationDescription: 'Home yard' });
   });
 });

@@ -2,7 +2,7 @@ import { openTestFarmData } from '../../../../tests/support/records';
 import {
   getDocumentText,
   insertCornLoads,
-  insertFieldWithTerms,
+  insertFieldAndSeason,
   MARKUP_NAME,
   SEASON_YEAR,
 } from '../../../../tests/support/reports';
@@ -15,11 +15,11 @@ let farmData;
 
 beforeEach(async () => {
   farmData = await openTestFarmData();
-  await farmData.write((scope) => insertFieldWithTerms(scope, { id: 'north' }, ANNA_TERMS));
+  await farmData.write((scope) => insertFieldAndSeason(scope, { id: 'north' }, ANNA_TERMS));
 });
 
 function insertSouthField(terms, seasonYear) {
-  return farmData.write((scope) => insertFieldWithTerms(scope, { id: 'south', name: 'South 40' }, terms, seasonYear));
+  return farmData.write((scope) => insertFieldAndSeason(scope, { id: 'south', name: 'South 40' }, terms, seasonYear));
 }
 
 async function buildStatement(loads, landlordIndex = 0) {
