@@ -10,6 +10,8 @@ import { prepareSessionContextQuery } from './session-context-query';
 import { createTables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** With pg's default of 10 s, each burst of requests would wait for new connections and new query plans. */
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
 /** Releases the farm locks of an instance that stopped in the middle of a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
@@ -27,6 +29,7 @@ export function createPostgresStore(databaseUrl: string): Store {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // A broken connection fails its own queries and is replaced. Without these listeners it would also end the process.
