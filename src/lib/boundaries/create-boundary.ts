@@ -2,8 +2,8 @@ import { MAX_BOUNDARY_LENGTH } from '@cartload/domain/entities/lists';
 import { area } from '@turf/area';
 import { simplify } from '@turf/simplify';
 import { union } from '@turf/union';
-import { isEqual, round } from 'es-toolkit';
-import type { Feature, MultiPolygon, Polygon, Position } from 'geojson';
+import { isEqual, round, sumBy, windowed } from 'es-toolkit';
+import type { Feature, MultiPolygon, Position } from 'geojson';
 
 type Polygons = MultiPolygon['coordinates'];
 
@@ -46,11 +46,19 @@ function roundPosition(position: Position): Position {
   return position.map((degrees) => round(degrees, COORDINATE_DECIMAL_COUNT));
 }
 
+/** True for every ring that does not cross itself. A ring driven twice turns twice, and a figure eight not at all. */
+function turnsOnce(ring: Position[]): boolean {
+  const headings = windowed(ring, 2).map(([from, to]) => Math.atan2(to![1]! - from![1]!, to![0]! - from![0]!));
+  const turns = headings.map((heading, index) => (heading - headings.at(index - 1)!) / (2 * Math.PI));
+  return Math.abs(Math.round(sumBy(turns, (turn) => turn - Math.round(turn)))) === 1;
+}
+
 function mergePolygons(polygons: Polygons): Polygons {
-  const features = polygons.map((coordinates): Feature<Polygon> => ({
+  // union requires two features.
+  const features = [polygons, []].map((coordinates): Feature<MultiPolygon> => ({
     type: 'Feature',
     properties: {},
-    geometry: { type: 'Polygon', coordinates },
+    geometry: { type: 'MultiPolygon', coordinates },
   }));
   const geometry = union({ type: 'FeatureCollection', features })?.geometry;
   if (!geometry) return [];
@@ -64,5 +72,7 @@ function mergePolygons(polygons: Polygons): Polygons {
 export function createBoundary(polygons: Polygons): MultiPolygon | null {
   // Simplifying first bounds the cost of the union.
   const boundary = simplifyToFit(polygons);
-  return boundary && polygons.length > 1 ? simplifyToFit(mergePolygons(boundary.coordinates)) : boundary;
+  if (!boundary) return null;
+  const mayOverlap = polygons.length > 1 || !boundary.coordinates.flat().every(turnsOnce);
+  return mayOverlap ? simplifyToFit(mergePolygons(boundary.coordinates)) : boundary;
 }

@@ -29,6 +29,17 @@ test('counts the overlap of two parts once', async () => {
   expect(await readParts([createSquare()], [createSquare({ eastM: 201.168 })])).toMatchObject({ acres: 60 });
 });
 
+test('counts an outline that was driven twice once', async () => {
+  expect(await readParts([[...createSquare(), ...createSquare()]])).toMatchObject({ acres: 40 });
+});
+
+test('adds both loops of an outline that crosses itself', async () => {
+  const [corner, , oppositeCorner, lastCorner] = createSquare();
+  const [, halfSideCorner] = createSquare({ sideM: 201.168 });
+  const { acres } = await readParts([[corner, halfSideCorner, lastCorner, oppositeCorner, corner]]);
+  expect(acres).toBeCloseTo(40 * (1 / 12 + 1 / 3), 1);
+});
+
 test('subtracts a hole from the acres', async () => {
   const farmstead = createSquare({ eastM: 50, northM: 50, sideM: 201.168 });
   expect(await readParts([createSquare(), farmstead])).toMatchObject({ acres: 30 });
