@@ -1,13 +1,22 @@
+import { ExportRow } from '@/components/reports/export-row';
 import { RowGroup } from '@/components/ui/row-group';
-
-import { CsvExportRow } from './csv-export-row';
+import { useCsvBuilder } from '@/hooks/use-csv-builder';
+import { useSeason } from '@/hooks/use-season';
 
 /** The CSV exports of the season being viewed. */
 export function CsvExportRows() {
+  const caption = `${useSeason().seasonYear} harvest as CSV`;
+  const buildTransactionsFile = useCsvBuilder('transactions');
+  const buildTransfersFile = useCsvBuilder('transfers');
   return (
     <RowGroup>
-      <CsvExportRow entityName="transactions" icon="file-delimited-outline" />
-      <CsvExportRow entityName="transfers" icon="swap-horizontal" />
+      <ExportRow
+        title="Export transactions"
+        caption={caption}
+        icon="file-delimited-outline"
+        buildExport={buildTransactionsFile}
+      />
+      <ExportRow title="Export transfers" caption={caption} icon="swap-horizontal" buildExport={buildTransfersFile} />
     </RowGroup>
   );
 }

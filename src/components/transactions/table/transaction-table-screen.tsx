@@ -6,7 +6,8 @@ import { FloatingButton } from '@/components/ui/floating-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useCapabilities } from '@/hooks/use-capabilities';
-import { useCsvExport } from '@/hooks/use-csv-export';
+import { useCsvBuilder } from '@/hooks/use-csv-builder';
+import { useExport } from '@/hooks/use-export';
 import { useTransactionFilter } from '@/hooks/use-transaction-filter';
 import { useTransactionSelection } from '@/hooks/use-transaction-selection';
 import { useTableRowCount } from '@/hooks/use-transaction-table';
@@ -22,7 +23,7 @@ export function TransactionTableScreen() {
   const { filter, periodLabel } = useTransactionFilter();
   const rowCountQuery = useTableRowCount(filter);
   const selection = useTransactionSelection(filter);
-  const { exportCsv, isExporting } = useCsvExport('transactions');
+  const { startExport, isExporting } = useExport(useCsvBuilder('transactions'));
 
   return (
     <Screen
@@ -39,7 +40,7 @@ export function TransactionTableScreen() {
           <Chip
             label={isExporting ? 'Preparing the file…' : 'Export season as CSV'}
             icon="download"
-            onPress={exportCsv}
+            onPress={startExport}
           />
           <UnitPicker />
         </>
