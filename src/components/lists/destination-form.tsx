@@ -2,6 +2,7 @@ import type { Destination } from '@cartload/domain/entities/lists';
 import { useWatch } from 'react-hook-form';
 
 import { FormInput } from '@/components/forms/form-input';
+import { FormSegments } from '@/components/forms/form-segments';
 import { UNIT_OPTIONS } from '@/components/pickers/unit-picker';
 import { insertListItem } from '@/db/repositories/list-items';
 import { updateRecord } from '@/db/repositories/records';
@@ -10,7 +11,6 @@ import { useMassUnit } from '@/hooks/use-preferences';
 import { createDestinationFormSchema } from '@/lib/list-forms';
 import { formatNumberInput } from '@/lib/number-input';
 
-import { FormSegments } from './form-segments';
 import { DESTINATION_APPEARANCE } from './list-appearance';
 import { ListFormScreen } from './list-form-screen';
 

@@ -1,11 +1,11 @@
 import type { ListName } from '@cartload/domain/entities/lists';
 
 import { FormInput } from '@/components/forms/form-input';
+import { FormSegments } from '@/components/forms/form-segments';
 import { Banner } from '@/components/ui/banner';
 import type { QuickAdd } from '@/hooks/use-quick-add';
 
 import { CropStandardInputs } from './crop-standard-inputs';
-import { FormSegments } from './form-segments';
 import { DESTINATION_APPEARANCE } from './list-appearance';
 
 export function QuickAddInputs({ listName, quickAdd }: { listName: ListName; quickAdd: QuickAdd }) {

@@ -2,7 +2,7 @@ import type { LiveCart } from '@cartload/domain/api/carts';
 import { View } from 'react-native';
 
 import { FormInput } from '@/components/forms/form-input';
-import { FormSegments } from '@/components/lists/form-segments';
+import { FormSegments } from '@/components/forms/form-segments';
 import { UNLOAD_MODE_OPTIONS } from '@/components/settings/recording-rows';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
