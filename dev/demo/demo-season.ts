@@ -92,6 +92,8 @@ export function createDemoSeason(
       scaleDeviceId: '',
       tareOffsetLb: 0,
       recordingDeviceId: null,
+      takenOverAt: null,
+      calibratedAt: null,
     })),
     calibrationRecords: [],
     transactions: createDemoTransactions(createRandom(seed), farmId, transactionCount, Date.parse(seasonStart)),

@@ -82,6 +82,8 @@ export const carts = sqliteTable('carts', {
   thresholdLb: real().notNull(),
   tareOffsetLb: real().notNull(),
   recordingDeviceId: text(),
+  takenOverAt: text(),
+  calibratedAt: text(),
 });
 
 export const calibrationRecords = sqliteTable('calibration_records', {
@@ -114,6 +116,7 @@ export const transactions = sqliteTable('transactions', {
   calibrationFactor: real(),
   isEstimated: integer({ mode: 'boolean' }).notNull(),
   parentTransactionId: text(),
+  partsWeightLb: real(),
   notes: text().notNull(),
   weightCurve: text({ mode: 'json' }).$type<WeightCurve>(),
 });

@@ -1,5 +1,6 @@
 import { canReadFarm } from '@cartload/domain/api/account';
 
+import { listConflictingLoadIds, repairLoad } from '@/db/repositories/split-conflicts';
 import { addedCartIds, renameDuplicateCarts } from '@/db/repositories/sync-carts';
 import { pullCheckpoint, storedLastSyncedAt } from '@/db/repositories/sync-checkpoint';
 
@@ -26,7 +27,10 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
     if (await hasPushableRecords(context)) await pushPendingRecords(context).catch(ignoreOutdatedAccountError);
     if (isFarmChangePending()) await sessionManager.updateAccount(await api.callRoute('switchFarm', { signal }));
     hasMorePages = await pullPage();
-    if (!hasMorePages) await resolveCartNames(context);
+    if (!hasMorePages) {
+      await resolveCartNames(context);
+      await repairSplitLoads(context);
+    }
   } while (hasMorePages || isFarmChangePending() || (await hasPushableRecords(context)));
 
   await database.write(async (connection) => {
@@ -45,4 +49,13 @@ async function resolveCartNames(context: CycleContext): Promise<void> {
   if (canReadFarm(requireAccount(context).device) && (await context.database.read(addedCartIds.get))) {
     await context.farmData.write(renameDuplicateCarts, 'sync');
   }
+}
+
+async function repairSplitLoads(context: CycleContext): Promise<void> {
+  if (requireAccount(context).device.access !== 'full') return;
+  const loadIds = await context.farmData.read(listConflictingLoadIds);
+  if (loadIds.length === 0) return;
+  await context.farmData.write(async (scope) => {
+    for (const loadId of loadIds) await repairLoad(scope, loadId);
+  }, 'sync');
 }

@@ -54,6 +54,8 @@ export function buildCart(client: InjectedClient, values: Partial<Cart> = {}): C
     scaleName: '',
     tareOffsetLb: 0,
     recordingDeviceId: client.deviceId,
+    takenOverAt: null,
+    calibratedAt: null,
     ...values,
   };
 }

@@ -3,7 +3,8 @@ import type { FastifyInstance } from 'fastify';
 
 import { buildDevServer } from '../../dev/server/build-dev-server';
 import { createMemoryStore } from '../../dev/server/memory-store';
-import { stopDevices } from './sync';
+import { advanceClock } from './clock';
+import { stopDevices, syncDevices, type TestDevice } from './sync';
 import { createTestEmail } from './test-email';
 
 /** Registers the hooks of a test file with one in-memory server. Each test gets a new user's email. */
@@ -21,4 +22,17 @@ export function setUpSyncFixture() {
   });
   afterAll(() => fixture.app?.close());
   return fixture;
+}
+
+/** Runs each mutation on its device while that is offline, 1 s apart on the fake clock. Then syncs until all agree. */
+export async function writeConcurrently(...writes: [TestDevice, Parameters<TestDevice['write']>[0]][]): Promise<void> {
+  for (const [device, mutation] of writes) {
+    device.services.network.setOnline(false);
+    advanceClock(1000);
+    await device.write(mutation);
+  }
+  for (const [device] of [...writes, ...writes]) {
+    device.services.network.setOnline(true);
+    await syncDevices(device);
+  }
 }

@@ -8,7 +8,7 @@ import { getWeightCell, indexById, roundCell, type CsvLists, type RecordCsvForma
 
 export type CsvTransaction = Omit<
   Transaction,
-  'farmId' | 'updatedAt' | 'deleted' | 'calibrationFactor' | 'weightCurve'
+  'farmId' | 'updatedAt' | 'deleted' | 'calibrationFactor' | 'weightCurve' | 'partsWeightLb'
 >;
 
 const COLUMN_NAMES = [

@@ -40,6 +40,10 @@ export const cartSchema = syncedRecordSchema.extend({
   scaleName: createTextSchema(100),
   tareOffsetLb: z.number(),
   recordingDeviceId: idSchema.nullable(),
+  /** When a device last took the cart over; null before the first takeover. */
+  takenOverAt: timestampSchema.nullable(),
+  /** When calibrationFactor was last set; null for the default. */
+  calibratedAt: timestampSchema.nullable(),
 });
 export type Cart = z.infer<typeof cartSchema>;
 

@@ -41,6 +41,8 @@ export const transactionSchema = syncedRecordSchema.extend({
   weightCurve: weightCurveSchema.nullable(),
   /** On a part split off a load: the id of the original record, which keeps the remainder. */
   parentTransactionId: idSchema.nullable(),
+  /** On the original of a split load: the sum of its parts. With weightLb, it keeps the load's total in one record. */
+  partsWeightLb: z.number().nullable(),
 });
 export type Transaction = z.infer<typeof transactionSchema>;
 
@@ -61,4 +63,5 @@ export const EMPTY_TRANSACTION_DETAILS = {
   isEstimated: false,
   weightCurve: null,
   parentTransactionId: null,
+  partsWeightLb: null,
 } satisfies Partial<Transaction>;

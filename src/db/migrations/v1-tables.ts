@@ -56,6 +56,8 @@ export const CREATE_TABLES = [
     'threshold_lb REAL NOT NULL',
     'tare_offset_lb REAL NOT NULL',
     'recording_device_id TEXT',
+    'taken_over_at TEXT',
+    'calibrated_at TEXT',
   ]),
   ...createSyncedTable('calibration_records', [
     'kind TEXT NOT NULL',
@@ -84,6 +86,7 @@ export const CREATE_TABLES = [
     'calibration_factor REAL',
     'is_estimated INTEGER NOT NULL',
     'parent_transaction_id TEXT',
+    'parts_weight_lb REAL',
     'notes TEXT NOT NULL',
     'weight_curve TEXT',
   ]),

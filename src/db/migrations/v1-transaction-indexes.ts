@@ -7,4 +7,5 @@ export const CREATE_TRANSACTION_INDEXES = [
   'CREATE INDEX transactions_by_load_number ON transactions (farm_id, cart_id, load_number)',
   `CREATE INDEX transactions_by_parent ON transactions (farm_id, parent_transaction_id)
     WHERE parent_transaction_id IS NOT NULL`,
+  'CREATE INDEX transactions_with_parts ON transactions (farm_id, id) WHERE parts_weight_lb IS NOT NULL',
 ];

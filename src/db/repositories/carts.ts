@@ -1,4 +1,6 @@
 import { DEFAULT_CART_SETTINGS, type Cart, type CartSettings } from '@cartload/domain/entities/cart';
+import { getNextTimestamp, OLDEST_TIMESTAMP } from '@cartload/domain/entities/common';
+import { rescaleTareLb } from '@cartload/domain/merge-carts';
 import { and, eq, max } from 'drizzle-orm';
 
 import type { FarmScope } from '../farm-scope';
@@ -29,6 +31,8 @@ export async function createDeviceCart(scope: FarmScope, deviceId: string, scale
     name: `Cart ${cartNumber}`,
     tareOffsetLb: 0,
     recordingDeviceId: deviceId,
+    takenOverAt: null,
+    calibratedAt: null,
   });
 }
 
@@ -40,7 +44,9 @@ export async function takeOverCart(
   scale: CartScale,
 ): Promise<Cart> {
   await releaseDeviceCart(scope, deviceId);
-  return updateRecord(scope, 'carts', cartId, { ...scale, recordingDeviceId: deviceId });
+  const cart = await getRecord(scope, 'carts', cartId);
+  const takenOverAt = getNextTimestamp(cart.takenOverAt ?? OLDEST_TIMESTAMP);
+  return updateRecord(scope, 'carts', cartId, { ...scale, recordingDeviceId: deviceId, takenOverAt });
 }
 
 export async function releaseDeviceCart(scope: FarmScope, deviceId: string): Promise<void> {
@@ -54,9 +60,13 @@ export async function updateCartSettings(
   cartId: string,
   settings: Partial<CartSettings>,
 ): Promise<Cart> {
+  if (settings.calibrationFactor === undefined) return updateRecord(scope, 'carts', cartId, settings);
   const cart = await getRecord(scope, 'carts', cartId);
-  const factorRatio = (settings.calibrationFactor ?? cart.calibrationFactor) / cart.calibrationFactor;
-  return updateRecord(scope, 'carts', cartId, { ...settings, tareOffsetLb: cart.tareOffsetLb * factorRatio });
+  return updateRecord(scope, 'carts', cartId, {
+    ...settings,
+    tareOffsetLb: rescaleTareLb(cart, settings.calibrationFactor),
+    calibratedAt: getNextTimestamp(cart.calibratedAt ?? OLDEST_TIMESTAMP),
+  });
 }
 
 /** Deleted loads are counted, because they can be restored with their number. */

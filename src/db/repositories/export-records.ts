@@ -17,6 +17,7 @@ const exportedColumns = omit(getTableColumns(transactions), [
   'syncState',
   'calibrationFactor',
   'weightCurve',
+  'partsWeightLb',
 ]);
 
 /** Returns one page, oldest first. cursor is the last transaction of the previous page. */

@@ -1,23 +1,18 @@
 // A GPS fix arrives up to 10 s after its load is saved, when another device may already have edited that load.
-import { shiftTimestamp } from '@cartload/domain/entities/common';
 import type { Transaction } from '@cartload/domain/entities/transaction';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 
 import type { FarmScope } from '../farm-scope';
 import { transactions } from '../schema';
+import { amendTransaction } from './amend-transaction';
 import { findRecord } from './records';
 
 type LoadPosition = Pick<Transaction, 'id' | 'lat' | 'lon'>;
 
-/** updatedAt advances by only 1 ms, so a concurrent edit wins the conflict. The server adds the position to it. */
+/** When a concurrent edit wins the conflict, the server adds the position to it. */
 export async function savePosition(scope: FarmScope, { id, lat, lon }: LoadPosition): Promise<void> {
   const stored = await findRecord(scope, 'transactions', id);
-  if (!stored || stored.lat !== null) return;
-  const updatedAt = shiftTimestamp(stored.updatedAt, 1);
-  await scope.db
-    .update(transactions)
-    .set({ lat, lon, updatedAt, syncState: 'pending' })
-    .where(and(eq(transactions.farmId, scope.farmId), eq(transactions.id, id)));
+  if (stored && stored.lat === null) await amendTransaction(scope, stored, { lat, lon });
 }
 
 /** Returns the positions that are not pushed yet, and that storing serverTransactions could erase. */

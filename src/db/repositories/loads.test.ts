@@ -7,17 +7,19 @@ import { getRecord, listRecords, updateRecord } from './records';
 import { deleteLoads, restoreLoads } from './transaction-bulk-edits';
 import { listDeletedTransactionPage } from './transaction-list';
 
+const PART_ID = 'original_2';
+
 let farmData;
 
 beforeEach(async () => {
   farmData = await openTestFarmData();
 });
 
-/** Splits the 28,000 lb record "original" into 20,000 lb and the 8,000 lb record "part". */
+/** Splits the 28,000 lb record "original" into 20,000 lb and the 8,000 lb record PART_ID. */
 function insertSplitLoad(values = {}) {
   return farmData.write(async (scope) => {
     await insertTransaction(scope, { id: 'original', loadNumber: 7, fieldId: 'north', ...values });
-    await splitTransaction({ ...scope, createId: () => 'part' }, 'original', { weightLb: 8000, fieldId: 'south' });
+    await splitTransaction(scope, 'original', { weightLb: 8000, fieldId: 'south' });
   });
 }
 
@@ -36,18 +38,18 @@ test('a split divides the weight between two records with one load number', asyn
 
 test('a part split off a part references the original', async () => {
   await insertSplitLoad();
-  const part = await farmData.write((scope) => splitTransaction(scope, 'part', { weightLb: 1000 }));
+  const part = await farmData.write((scope) => splitTransaction(scope, PART_ID, { weightLb: 1000 }));
   expect(part.parentTransactionId).toBe('original');
 });
 
 test('a split that leaves no remainder is rejected', async () => {
   await insertSplitLoad();
-  await expect(farmData.write((scope) => splitTransaction(scope, 'part', { weightLb: 8000 }))).rejects.toThrow(
+  await expect(farmData.write((scope) => splitTransaction(scope, PART_ID, { weightLb: 8000 }))).rejects.toThrow(
     'weightLb',
   );
 });
 
-test.each(['original', 'part'])('reverting the %s merges the whole load', async (id) => {
+test.each(['original', PART_ID])('reverting %s merges the whole load', async (id) => {
   await insertSplitLoad();
   await farmData.write((scope) => revertLoad(scope, id));
   expect(await listLiveRecords()).toMatchObject([{ id: 'original', weightLb: 28_000 }]);
@@ -55,15 +57,15 @@ test.each(['original', 'part'])('reverting the %s merges the whole load', async 
 
 test('reverting a load without a scale weight keeps the sum of its parts', async () => {
   await insertSplitLoad({ measuredWeightLb: null });
-  await farmData.write((scope) => editTransaction(scope, 'part', { weightLb: 9000 }));
-  await farmData.write((scope) => revertLoad(scope, 'part'));
+  await farmData.write((scope) => editTransaction(scope, PART_ID, { weightLb: 9000 }));
+  await farmData.write((scope) => revertLoad(scope, PART_ID));
   expect(await listLiveRecords()).toMatchObject([{ id: 'original', weightLb: 29_000 }]);
 });
 
 test('reverting a part restores an original that another device deleted', async () => {
   await insertSplitLoad();
   await farmData.write((scope) => updateRecord(scope, 'transactions', 'original', { deleted: true }));
-  await farmData.write((scope) => revertLoad(scope, 'part'));
+  await farmData.write((scope) => revertLoad(scope, PART_ID));
   expect(await listLiveRecords()).toMatchObject([{ id: 'original', weightLb: 28_000 }]);
 });
 
@@ -73,7 +75,7 @@ test('a merged part is not offered for restoring', async () => {
   expect(await farmData.read(listDeletedTransactionPage)).toEqual([]);
 });
 
-test.each(['original', 'part'])('deleting the %s deletes the whole load', async (id) => {
+test.each(['original', PART_ID])('deleting %s deletes the whole load', async (id) => {
   await insertSplitLoad();
   await farmData.write((scope) => deleteLoads(scope, [id]));
   expect(await listLiveRecords()).toEqual([]);
@@ -82,7 +84,7 @@ test.each(['original', 'part'])('deleting the %s deletes the whole load', async 
 test('a new time applies to every part', async () => {
   const recordedAt = '2026-10-01T12:00:00.000Z';
   await insertSplitLoad();
-  await farmData.write((scope) => editTransaction(scope, 'part', { recordedAt }));
+  await farmData.write((scope) => editTransaction(scope, PART_ID, { recordedAt }));
   expect(await listLiveRecords()).toMatchObject([{ recordedAt }, { recordedAt }]);
 });
 
@@ -93,8 +95,8 @@ test('an edit without changes keeps updatedAt', async () => {
 });
 
 test('a part opens before its original has been synced', async () => {
-  await farmData.write((scope) => insertTransaction(scope, { id: 'part', parentTransactionId: 'missing' }));
-  expect(await farmData.read((scope) => findLoad(scope, 'part'))).toMatchObject({ records: [{ id: 'part' }] });
+  await farmData.write((scope) => insertTransaction(scope, { id: PART_ID, parentTransactionId: 'missing' }));
+  expect(await farmData.read((scope) => findLoad(scope, PART_ID))).toMatchObject({ records: [{ id: PART_ID }] });
 });
 
 test('after any splits, reverts, deletions and restorations, a load counts in full or not at all', async () => {

@@ -61,6 +61,18 @@ export async function addManualLoad(scope: FarmScope, values: TransactionValues)
   await restoreSelectedListItems(scope, [values]);
 }
 
+async function addPartsWeight(scope: FarmScope, loadId: string, weightLb: number): Promise<void> {
+  const { partsWeightLb } = await getRecord(scope, 'transactions', loadId);
+  await updateRecord(scope, 'transactions', loadId, { partsWeightLb: (partsWeightLb ?? 0) + weightLb });
+}
+
+/** The id is derived, so two offline devices that split one load write the same part. */
+async function findUnusedPartId(scope: FarmScope, loadId: string): Promise<string> {
+  let partNumber = 2;
+  while (await findRecord(scope, 'transactions', `${loadId}_${partNumber}`)) partNumber += 1;
+  return `${loadId}_${partNumber}`;
+}
+
 /** Applies changes, and a new recordedAt to the whole load. Restores a load that another device deleted meanwhile. */
 export async function editTransaction(
   scope: FarmScope,
@@ -71,7 +83,11 @@ export async function editTransaction(
   // A later updatedAt without a change would win against another device's real edit.
   if (Object.keys(changes).length === 0) return;
 
+  const previous = await getRecord(scope, 'transactions', id);
   const transaction = await updateRecord(scope, 'transactions', id, changes);
+  if (transaction.parentTransactionId !== null && transaction.weightLb !== previous.weightLb) {
+    await addPartsWeight(scope, transaction.parentTransactionId, transaction.weightLb - previous.weightLb);
+  }
   await restoreSelectedListItems(scope, [changes]);
 
   const { recordedAt } = changes;
@@ -88,13 +104,16 @@ export async function splitTransaction(scope: FarmScope, id: string, part: PartV
   if (source.deleted) throw new Error(`Cannot split the deleted transaction ${id}`);
 
   await updateRecord(scope, 'transactions', id, { weightLb: source.weightLb - part.weightLb });
+  const loadId = getLoadId(source);
+  if (id === loadId) await addPartsWeight(scope, loadId, part.weightLb);
   await restoreSelectedListItems(scope, [part]);
-  return insertRecord(scope, 'transactions', {
+  const values = {
     ...EMPTY_TRANSACTION_DETAILS,
     ...pick(source, INHERITED_KEYS),
     ...part,
-    parentTransactionId: getLoadId(source),
-  });
+    parentTransactionId: loadId,
+  };
+  return insertRecord(scope, 'transactions', values, await findUnusedPartId(scope, loadId));
 }
 
 /** Returns the weight after revertLoad: the scale's, or the sum of the parts when the scale did not weigh the load. */
@@ -110,7 +129,7 @@ export async function revertLoad(scope: FarmScope, id: string): Promise<void> {
   await restoreLoads(scope, [id]);
   const load = await getLoad(scope, transaction);
 
-  await updateRecord(scope, 'transactions', loadId, { weightLb: getRevertedWeightLb(load) });
+  await updateRecord(scope, 'transactions', loadId, { weightLb: getRevertedWeightLb(load), partsWeightLb: null });
   for (const part of load.records.filter((record) => record.id !== loadId)) {
     await updateRecord(scope, 'transactions', part.id, { deleted: true, parentTransactionId: part.id });
   }

@@ -1,6 +1,7 @@
 // Keeps a device's cart recording, with the same calibration and tare, through syncs and farm changes.
 import type { Cart } from '@cartload/domain/entities/cart';
 import { MAX_NAME_LENGTH } from '@cartload/domain/entities/common';
+import { mergeCarts } from '@cartload/domain/merge-carts';
 import { isEqual, partition, pick } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
@@ -12,16 +13,25 @@ export const addedCartIds = defineDeviceValue<string[]>('addedCartIds');
 
 /** The properties that only the recording device changes. */
 function getCartSetup(cart: Cart) {
-  return pick(cart, ['scaleDeviceId', 'scaleName', 'calibrationFactor', 'tareOffsetLb', 'unloadMode', 'thresholdLb']);
+  return pick(cart, [
+    'recordingDeviceId',
+    'takenOverAt',
+    'scaleDeviceId',
+    'scaleName',
+    'calibrationFactor',
+    'calibratedAt',
+    'tareOffsetLb',
+    'unloadMode',
+    'thresholdLb',
+  ]);
 }
 
 /** Restores the setup of previousCart after a merge, because a rename on another device carries outdated values. */
 export async function keepCartSetup(scope: FarmScope, previousCart: Cart): Promise<void> {
   const cart = await getRecord(scope, 'carts', previousCart.id);
-  const setup = getCartSetup(previousCart);
-  if (cart.recordingDeviceId === previousCart.recordingDeviceId && !isEqual(getCartSetup(cart), setup)) {
-    await updateRecord(scope, 'carts', cart.id, setup);
-  }
+  const isTakenOver = mergeCarts(cart, previousCart).recordingDeviceId !== previousCart.recordingDeviceId;
+  const setup = getCartSetup(mergeCarts(previousCart, cart));
+  if (!isTakenOver && !isEqual(getCartSetup(cart), setup)) await updateRecord(scope, 'carts', cart.id, setup);
 }
 
 /**

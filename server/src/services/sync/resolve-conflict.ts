@@ -1,3 +1,4 @@
+import { mergeCarts } from '@cartload/domain/merge-carts';
 import { pick } from 'es-toolkit';
 
 import type { AnyRecord } from './records';
@@ -15,9 +16,14 @@ function addMissingPosition(winner: AnyRecord, loser: AnyRecord): AnyRecord {
   return { ...winner, lat: loser.lat, lon: loser.lon };
 }
 
+function mergeVersions(winner: AnyRecord, loser: AnyRecord): AnyRecord {
+  if ('takenOverAt' in winner && 'takenOverAt' in loser) return mergeCarts(winner, loser);
+  return addMissingPosition(winner, loser);
+}
+
 /** Returns the record to keep, which is stored itself when nothing changes. The latest updatedAt wins, stored on a tie. */
 export function resolveConflict(pushed: AnyRecord, stored: AnyRecord | undefined): AnyRecord {
   if (!stored) return pushed;
-  if (pushed.updatedAt <= stored.updatedAt) return addMissingPosition(stored, pushed);
-  return addMissingPosition({ ...pushed, ...getImmutableValues(stored) }, stored);
+  if (pushed.updatedAt <= stored.updatedAt) return mergeVersions(stored, pushed);
+  return mergeVersions({ ...pushed, ...getImmutableValues(stored) }, stored);
 }

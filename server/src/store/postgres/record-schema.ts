@@ -107,6 +107,8 @@ export const carts = pgTable(
     thresholdLb: doublePrecision('threshold_lb').notNull(),
     tareOffsetLb: doublePrecision('tare_offset_lb').notNull(),
     recordingDeviceId: text('recording_device_id'),
+    takenOverAt: isoTimestamp('taken_over_at'),
+    calibratedAt: isoTimestamp('calibrated_at'),
   },
   defineSyncIndexes,
 );
@@ -147,6 +149,7 @@ export const transactions = pgTable(
     calibrationFactor: doublePrecision('calibration_factor'),
     isEstimated: boolean('is_estimated').notNull(),
     parentTransactionId: text('parent_transaction_id'),
+    partsWeightLb: doublePrecision('parts_weight_lb'),
     notes: text('notes').notNull(),
     weightCurve: json('weight_curve'),
   },
