@@ -16,6 +16,8 @@ const preferencesSchema = z.object({
   currentTruckId: selectedIdSchema,
   currentDestinationId: selectedIdSchema,
   currentCropId: selectedIdSchema,
+  /** When a field was last selected or an unload last saved. */
+  selectionUsedAtMs: z.number().nullable().catch(null),
   isTruckAlarmEnabled: z.boolean().catch(true),
   isChecklistDismissed: z.boolean().catch(false),
 });

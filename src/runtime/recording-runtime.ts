@@ -1,3 +1,4 @@
+import { startSelectionUpdater } from '@/lib/selection-updater';
 import { createRecorder, type Recorder } from '@/recording/recorder';
 import { openRecordingJournal } from '@/recording/recording-journal';
 import { startTruckGauge, type TruckGauge } from '@/recording/truck/truck-gauge';
@@ -23,6 +24,7 @@ export async function startRecordingRuntime(
   });
 
   const cleanups = [
+    startSelectionUpdater({ ...runtime, recorder }),
     scale.subscribe(recorder.handleEvent),
     services.backgroundExecution.onTick(journal.flush),
     recorder.onUnloadSaved(() => services.haptics.playPattern('success')),
