@@ -21,7 +21,10 @@ export interface TruckLoad {
 }
 
 export async function getTruckLoad(scope: FarmScope, truckId: string): Promise<TruckLoad> {
-  const emptiedAt = (await findRecord(scope, 'truckStatuses', truckId))?.emptiedAt ?? OLDEST_TIMESTAMP;
+  const latestTimestamp = new Date(Date.now() + MAX_CLOCK_SKEW_MS).toISOString();
+  const status = await findRecord(scope, 'truckStatuses', truckId);
+  // An emptiedAt in the future would hide every load until then.
+  const emptiedAt = status && status.emptiedAt <= latestTimestamp ? status.emptiedAt : OLDEST_TIMESTAMP;
   const fromMs = Math.max(Date.parse(emptiedAt), Date.now() - MAX_LOAD_AGE_MS);
   const [row] = await scope.db
     .select({ weightLb: sql<number>`total(${transactions.weightLb})`, lastLoadedAt: max(transactions.recordedAt) })
@@ -31,7 +34,7 @@ export async function getTruckLoad(scope: FarmScope, truckId: string): Promise<T
         matchLiveRecords(scope, transactions),
         eq(transactions.truckId, truckId),
         gt(transactions.recordedAt, new Date(fromMs).toISOString()),
-        lte(transactions.recordedAt, new Date(Date.now() + MAX_CLOCK_SKEW_MS).toISOString()),
+        lte(transactions.recordedAt, latestTimestamp),
       ),
     );
   const lastLoadedAtMs = row?.lastLoadedAt ? Date.parse(row.lastLoadedAt) : null;
