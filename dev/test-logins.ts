@@ -4,7 +4,7 @@ export const DEV_SERVER_PORT = 8787;
 export const STAND_IN_ID_TOKEN_PREFIX = 'stand-in-id-token:';
 export const STAND_IN_RECEIPT_PREFIX = 'stand-in-receipt:';
 
-export interface TestLogin {
+interface TestLogin {
   email: string;
   displayName: string;
   description: string;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const KG_PER_LB = 0.45359237;
+const KG_PER_LB = 0.45359237;
 export const SQUARE_METERS_PER_ACRE = 4046.8564224;
 
 export const weightUnitSchema = z.enum(['lb', 'kg', 'bu']);

@@ -43,7 +43,7 @@ export const crops = sqliteTable('crops', {
   standardMoisturePct: real().notNull(),
 });
 
-export const fields = sqliteTable('fields', { ...listItemColumns, acres: real(), boundaryGeoJson: text() });
+const fields = sqliteTable('fields', { ...listItemColumns, acres: real(), boundaryGeoJson: text() });
 
 export const fieldSeasons = sqliteTable('field_seasons', {
   ...syncedColumns,
@@ -56,15 +56,15 @@ export const fieldSeasons = sqliteTable('field_seasons', {
   insuranceUnit: text().notNull(),
 });
 
-export const trucks = sqliteTable('trucks', { ...listItemColumns, capacityLb: real() });
+const trucks = sqliteTable('trucks', { ...listItemColumns, capacityLb: real() });
 
-export const truckStatuses = sqliteTable('truck_statuses', {
+const truckStatuses = sqliteTable('truck_statuses', {
   ...syncedColumns,
   truckId: text().notNull(),
   emptiedAt: text().notNull(),
 });
 
-export const destinations = sqliteTable('destinations', {
+const destinations = sqliteTable('destinations', {
   ...listItemColumns,
   type: text().$type<DestinationType>().notNull(),
   capacityAmount: real(),
@@ -72,7 +72,7 @@ export const destinations = sqliteTable('destinations', {
   locationDescription: text().notNull(),
 });
 
-export const carts = sqliteTable('carts', {
+const carts = sqliteTable('carts', {
   ...syncedColumns,
   name: text().notNull(),
   scaleDeviceId: text().notNull(),
@@ -86,7 +86,7 @@ export const carts = sqliteTable('carts', {
   calibratedAt: text(),
 });
 
-export const calibrationRecords = sqliteTable('calibration_records', {
+const calibrationRecords = sqliteTable('calibration_records', {
   ...syncedColumns,
   kind: text().$type<CalibrationRecord['kind']>().notNull(),
   calibratedAt: text().notNull(),

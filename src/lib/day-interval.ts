@@ -14,7 +14,7 @@ export function formatDayParam(date: dayjs.ConfigType): string {
 }
 
 /** Returns local midnight. `new Date(day)` would return midnight UTC. */
-export function parseDayParam(day: string): Date {
+function parseDayParam(day: string): Date {
   return dayjs(day).toDate();
 }
 

@@ -10,7 +10,7 @@ const UNGROUPED_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d*)?$/;
 const AMBIGUOUS_POINT_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
 
-export interface NumberInputOptions {
+interface NumberInputOptions {
   /** The decimal separator of the device's keypad. */
   decimalSeparator: string;
   /** True for a quantity below 1,000, such as a percentage or a factor, in which any separator is decimal. */

@@ -6,7 +6,7 @@ const SETUP_MESSAGE =
   'Server tests need PostgreSQL. Set DATABASE_URL to a running server and a role that may create databases, such as ' +
   'postgres://cartload:cartload@localhost:5432/cartload.';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

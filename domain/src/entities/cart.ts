@@ -9,8 +9,8 @@ import {
   timestampSchema,
 } from './common';
 
-export const MIN_CALIBRATION_FACTOR = 0.5;
-export const MAX_CALIBRATION_FACTOR = 2;
+const MIN_CALIBRATION_FACTOR = 0.5;
+const MAX_CALIBRATION_FACTOR = 2;
 
 const FACTOR_MESSAGE = 'Enter a factor from 0.5 to 2.0.';
 const THRESHOLD_MESSAGE = 'Enter a weight from 100 to 50,000 lb (46 to 22,679 kg).';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 60;
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 1000;
 /** Upper bound of one load; the largest grain carts hold about 150,000 lb. */
 export const MAX_LOAD_WEIGHT_LB = 500_000;
 /** Upper bound of a transfer, a storage capacity or a contract quantity. */

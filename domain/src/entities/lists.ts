@@ -50,7 +50,6 @@ export type Truck = z.infer<typeof truckSchema>;
 
 /** Its id equals truckId. It is stored apart from the truck, so emptying a truck cannot overwrite a rename. */
 export const truckStatusSchema = syncedRecordSchema.extend({ truckId: idSchema, emptiedAt: timestampSchema });
-export type TruckStatus = z.infer<typeof truckStatusSchema>;
 
 export const destinationSchema = listItemSchema.extend({
   type: z.enum(['bin', 'bag', 'elevator', 'contract']),

@@ -4,7 +4,7 @@ import type { Connection } from '../database';
 import { deviceState } from '../schema';
 
 /** A JSON value that is never synced and can be committed in the same transaction as records. */
-export interface DeviceValue<Value> {
+interface DeviceValue<Value> {
   get(connection: Connection): Promise<Value | null>;
   /** Null removes the value. */
   set(connection: Connection, value: Value | null): Promise<void>;

@@ -17,7 +17,7 @@ import { buildMergeSql } from './sync-merge';
 /** Wins against an unedited default record, and loses against every edit. */
 const INHERITED_TIMESTAMP = shiftTimestamp(OLDEST_TIMESTAMP, 1);
 
-export interface RecordCopy {
+interface RecordCopy {
   sourceFarmId: string;
   /** Settings are the farm's own record and the default crops. They replace only the target's unedited defaults. */
   includesSettings: boolean;
