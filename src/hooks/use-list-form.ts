@@ -24,7 +24,6 @@ interface ListFormOptions<Input extends FieldValues, Output> {
   insertItem(scope: FarmScope, values: Output): Promise<unknown>;
   /** changes holds only the edited inputs, so a save neither rounds the others nor undoes a synced edit of them. */
   updateItem(scope: FarmScope, id: string, changes: Partial<Output>): Promise<unknown>;
-  onUpdated?(changes: Partial<Output>): void;
 }
 
 export interface ListForm {
@@ -63,11 +62,7 @@ export function useListForm<Input extends FieldValues, Output extends FieldValue
   function saveValues(values: Output) {
     if (!item) return insert.mutate(values, { onSuccess: closeForm });
     const changes = pickBy(values, (_value, key) => key in dirtyFields) as Partial<Output>;
-    function handleUpdated() {
-      options.onUpdated?.(changes);
-      closeForm();
-    }
-    update.mutate({ id: item.id, changes }, { onSuccess: handleUpdated });
+    update.mutate({ id: item.id, changes }, { onSuccess: closeForm });
   }
 
   // Stays true after a save, so that a second press during the closing transition does not go back twice.

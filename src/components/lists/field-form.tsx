@@ -8,7 +8,6 @@ import { FormInput } from '@/components/forms/form-input';
 import { Grid } from '@/components/ui/grid';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useRuntime } from '@/context/runtime-context';
 import { insertFieldWithTerms, updateFieldWithTerms } from '@/db/repositories/field-seasons';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useListForm } from '@/hooks/use-list-form';
@@ -21,7 +20,6 @@ import { FieldCropInput } from './field-crop-input';
 import { ListFormScreen } from './list-form-screen';
 
 export function FieldForm({ field }: { field: Field | null }) {
-  const { preferences } = useRuntime();
   const { fieldSeasons } = useCatalog();
   const season = useSeason();
   // The inputs keep the season that the form opened with.
@@ -41,11 +39,6 @@ export function FieldForm({ field }: { field: Field | null }) {
     },
     insertItem: (scope, values) => insertFieldWithTerms(scope, seasonYear, values),
     updateItem: (scope, id, changes) => updateFieldWithTerms(scope, id, seasonYear, changes),
-    onUpdated({ cropId }) {
-      const isBeingHarvested =
-        seasonYear === season.currentSeasonYear && preferences.getState().currentFieldId === field?.id;
-      if (cropId && isBeingHarvested) preferences.setState({ currentCropId: cropId });
-    },
   });
 
   return (
