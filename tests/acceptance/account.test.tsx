@@ -134,6 +134,13 @@ describe('Backup', () => {
     expect(await screen.findByText('Backed up')).toBeOnTheScreen();
   });
 
+  test('states the waiting records and the last backup time in Settings', async () => {
+    const { services, write } = await renderApp({ ...signInAs(email), initialUrl: '/settings' });
+    await act(async () => services.network.setOnline(false));
+    await write(insertTransaction);
+    expect(await screen.findByText(/^1 record waiting\sLast backup: Today, 2:40\sPM$/)).toBeOnTheScreen();
+  });
+
   test('"Back up now" syncs at once', async () => {
     const { services } = await renderApp({ ...signInAs(email), initialUrl: '/backup' });
     const paths = recordRequestPaths(services);

@@ -59,6 +59,14 @@ describe('the live weight', () => {
     expect(screen.getByLabelText('Cart weight: 500 bu')).toBeOnTheScreen();
   });
 
+  test('is marked stable only after it has held for 3 s', async () => {
+    const { scale } = await renderConnectedCart();
+    await advanceTime(scale.fill(5000) + 2000);
+    expect(screen.getByText('Moving')).toBeOnTheScreen();
+    await advanceTime(2000);
+    expect(screen.getByText('Stable')).toBeOnTheScreen();
+  });
+
   test('gives way to an overload in words', async () => {
     const { scale } = await renderConnectedCart();
     scale.setFault('overload');
@@ -96,6 +104,13 @@ test('the screen stays on only while the scale is connected', async () => {
   expect(services.keepAwake.isEnabled).toBe(true);
   await act(async () => runtime.scale.disconnect());
   expect(services.keepAwake.isEnabled).toBe(false);
+});
+
+test('a sensor’s moisture is shown', async () => {
+  const { scale } = await renderConnectedCart();
+  scale.setMoisture(17.2);
+  await advanceTime(2000);
+  expect(screen.getByRole('button', { name: 'Moisture: 17.2%' })).toBeOnTheScreen();
 });
 
 test('an unload takes the truck chosen on the screen', async () => {
@@ -165,6 +180,14 @@ describe('the truck gauge', () => {
     await advanceTime(20_400);
     expect(screen.getByLabelText(/^Unloaded: 20,\d{3} lb$/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Left to fill truck: 34,\d{3} lb$/)).toBeOnTheScreen();
+  });
+
+  test('excludes an unload after its Undo', async () => {
+    const { settleAt } = await renderConnectedCart(RED_SEMI);
+    await settleAt(2000);
+    await screen.findByText('28,000 lb on truck');
+    await pressButton('Undo');
+    expect(screen.getByText('0 lb on truck')).toBeOnTheScreen();
   });
 
   test('Empty resets it, with Undo', async () => {

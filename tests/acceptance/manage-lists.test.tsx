@@ -190,6 +190,12 @@ describe('archiving and deleting', () => {
     expect(screen.getByRole('button', { name: 'Red semi' })).toBeOnTheScreen();
   });
 
+  test.each(ITEMS)('an item of %s can be archived', async (listName, name) => {
+    const app = await openItem(listName, name);
+    await pressButton('Archive');
+    expect(await app.listRecords(listName)).toContainEqual(expect.objectContaining({ name, archived: true }));
+  });
+
   test('a restored item is active but no longer selected', async () => {
     const app = await openItem('trucks', 'Red semi', { preferences: { currentTruckId: 'semi' } });
     await pressButton('Archive');

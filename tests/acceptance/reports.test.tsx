@@ -65,6 +65,13 @@ describe('Reports', () => {
     expect(await screen.findByText('No yield for 1 field')).toBeOnTheScreen();
   });
 
+  test('marks the hour with the most loads', async () => {
+    const loads = [9, 13, 13].map((hour) => ({ recordedAt: new Date(2026, 9, 14, hour).toISOString() }));
+    await renderReports({ seed: (scope) => insertCornLoads(scope, loads) });
+    expect(await screen.findByText('Busiest hour')).toBeOnTheScreen();
+    expect(screen.getByText('1 PM to 2 PM')).toBeOnTheScreen();
+  });
+
   test('shows the figures of a touched bar', async () => {
     await renderReports();
     const chart = await screen.findByLabelText(/^Harvest per day/);

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
 
 import { THEMES } from '@/constants/theme';
 
+import { insertTransfer } from '../support/records';
 import { pairTestScale } from '../support/scale';
 import { advanceTime, chooseOption, enterText, pressButton } from '../support/screens/interactions';
 import { renderApp } from '../support/screens/render-app';
@@ -24,6 +26,35 @@ test('the dark theme overrides a light system appearance', async () => {
   await renderApp({ initialUrl: '/settings' });
   await chooseOption('Dark');
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: THEMES.dark.colors.foreground });
+});
+
+describe('with a dark system appearance', () => {
+  beforeEach(() => {
+    useColorScheme.mockReturnValue('dark');
+  });
+
+  afterEach(() => {
+    useColorScheme.mockReturnValue('light');
+  });
+
+  test.each([
+    ['System', 'dark'],
+    ['Light', 'light'],
+  ])('the %s theme is %s', async (label, themeName) => {
+    await renderApp({ initialUrl: '/settings' });
+    await chooseOption(label);
+    const color = THEMES[themeName].colors.foreground;
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color });
+  });
+});
+
+test('transfers are exported as CSV without an account', async () => {
+  const seed = (scope) => insertTransfer(scope, { toDestinationId: 'bin', note: 'Carryover' });
+  const { services } = await renderApp({ initialUrl: '/settings', seed });
+  await pressButton(/Export transfers/);
+  expect(services.files.sharedFiles).toMatchObject([
+    { name: 'cartload-transfers-2026.csv', content: expect.stringContaining('Carryover') },
+  ]);
 });
 
 test('saves seasonStartMonth', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { openTab, pressButton } from '../support/screens/interactions';
 import { renderApp } from '../support/screens/render-app';
@@ -8,6 +9,19 @@ test('the More tab lists the other screens', async () => {
   await renderApp();
   await openTab('More');
   expect(screen.getByRole('button', { name: 'Calibration' })).toBeOnTheScreen();
+});
+
+describe('on a tablet', () => {
+  const window = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...window, width: 1180, height: 820 } }));
+  afterEach(() => act(async () => Dimensions.set({ window })));
+
+  test('the tabs stay available beside a pushed screen', async () => {
+    const { getPathname } = await renderApp({ initialUrl: '/more' });
+    await pressButton('Calibration');
+    await openTab('Totals');
+    expect(getPathname()).toBe('/totals');
+  });
 });
 
 test('a database that fails to open shows the startup error', async () => {

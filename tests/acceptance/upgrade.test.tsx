@@ -29,6 +29,11 @@ async function subscribeWith(storeState) {
   return app;
 }
 
+test('the comparison names the plans that include a feature', async () => {
+  await renderUpgrade();
+  expect(await screen.findByLabelText('Sync every device: Pro, Team')).toBeOnTheScreen();
+});
+
 describe('with the App Store', () => {
   test('a purchase shows the new plan', async () => {
     await subscribeWith({ outcome: 'purchased' });
