@@ -1,8 +1,8 @@
-import { DEFAULT_CART_SETTINGS } from '@cartload/domain/entities/cart';
 import { sumBy } from 'es-toolkit';
 
 import type { DetectedUnload } from '@/recording/detection/detector-types';
 import { createScaleEventDetector, type ScaleEventDetector } from '@/recording/detection/scale-event-detector';
+import { DEFAULT_DETECTION_SETTINGS } from '@/recording/scale-reader';
 
 import type { SimulationEvent, TrueUnload } from './cart-simulator';
 
@@ -19,7 +19,7 @@ interface DetectionRun {
 }
 
 export function createDefaultDetector(): ScaleEventDetector {
-  return createScaleEventDetector({ ...DEFAULT_CART_SETTINGS, tareOffsetLb: 0 });
+  return createScaleEventDetector(DEFAULT_DETECTION_SETTINGS);
 }
 
 export function runDetection(events: Iterable<SimulationEvent>): DetectionRun {

@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
 import { range } from 'es-toolkit';
 
 import type { LoadContext } from './recording-state';
 import { createTimeWindow } from './time-window';
 
 /** Longer than the slowest unload of a full cart. */
-export const HISTORY_DURATION_MS = 30 * 60_000;
+export const HISTORY_DURATION_MS = 30 * MINUTE_MS;
 
 interface HistoryEntry {
   timeMs: number;

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
+
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { pairTestScale, startScaleDevice } from '../../tests/support/scale';
-
-const MINUTE_MS = 60_000;
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,4 +1,5 @@
 // Runs background execution only while this device records from a scale that is connected or expected to return.
+import { MINUTE_MS } from '@cartload/domain/durations';
 import { Mutex } from 'async-mutex';
 
 import type { BackgroundExecution } from '@/services/background-execution';
@@ -7,7 +8,6 @@ import { Deadline } from './deadline';
 import type { DeviceAccess } from './device-access';
 import type { ScaleConnection } from './scale-connection';
 
-const MINUTE_MS = 60_000;
 /** Outlasts a meal or a repair, because Android cannot restart the execution until the app is opened. */
 const ABSENCE_TIMEOUT_MS = 120 * MINUTE_MS;
 /** The time between leaving the app and starting the tractor. */

@@ -4,10 +4,15 @@ import { Mutex } from 'async-mutex';
 
 import type { FarmData } from '@/db/farm-data';
 import type { FarmScope } from '@/db/farm-scope';
-import { createDeviceCart, findDeviceCart, releaseDeviceCart, takeOverCart } from '@/db/repositories/carts';
+import {
+  createDeviceCart,
+  findDeviceCart,
+  readDeviceCart,
+  releaseDeviceCart,
+  takeOverCart,
+} from '@/db/repositories/carts';
 import { findById, type Catalog } from '@/db/repositories/catalog';
 import { defineDeviceValue } from '@/db/repositories/device-state';
-import { listRecords } from '@/db/repositories/records';
 
 import type { ScaleConnection } from './scale-connection';
 import type { ScalePairing } from './scale-events';
@@ -57,7 +62,7 @@ export class PairingManager {
       if (pairing?.role !== 'record' || this.getDeviceCartId()) return;
       if (findById(catalog.carts, previousCart.id)) return this.switchToWatching(pairing);
       await this.farmData.write(async (scope) => {
-        const hasCart = findDeviceCart(await listRecords(scope, 'carts'), this.deviceId) !== null;
+        const hasCart = (await readDeviceCart(scope, this.deviceId)) !== null;
         if (!hasCart) await this.assignCart(scope, pairing, null);
       });
     });

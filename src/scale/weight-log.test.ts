@@ -1,6 +1,6 @@
-import { MAX_LOG_CHARACTER_COUNT, WeightLog } from './weight-log';
+import { HOUR_MS } from '@cartload/domain/durations';
 
-const HOUR_MS = 3_600_000;
+import { MAX_LOG_CHARACTER_COUNT, WeightLog } from './weight-log';
 
 test('formats its rows as a trace', () => {
   const log = new WeightLog();

@@ -1,4 +1,6 @@
-const MAX_AGE_MS = 2 * 60 * 60 * 1000;
+import { HOUR_MS } from '@cartload/domain/durations';
+
+const MAX_AGE_MS = 2 * HOUR_MS;
 /** Two hours of the longest indicator frame at 10 per second. A faster source shortens the log. */
 export const MAX_LOG_CHARACTER_COUNT = 5_000_000;
 /** Rows are joined and dropped in segments of this duration. */

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
@@ -202,7 +203,7 @@ describe('the truck gauge', () => {
   test('asks after 10 minutes whether the truck is empty', async () => {
     const { settleAt } = await renderConnectedCart(RED_SEMI);
     await settleAt(2000);
-    jest.setSystemTime(Date.now() + 10 * 60_000);
+    jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
     await advanceTime(1000);
     expect(screen.getByText('Is Red semi empty?')).toBeOnTheScreen();
     await pressButton('Yes, empty');

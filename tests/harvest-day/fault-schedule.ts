@@ -1,6 +1,6 @@
-import type { Random } from '../../dev/random';
+import { MINUTE_MS } from '@cartload/domain/durations';
 
-const MINUTE_MS = 60_000;
+import type { Random } from '../../dev/random';
 
 type Range = [min: number, max: number];
 

@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
+
 import { FAULT_KINDS } from './fault-schedule';
 import { runHarvestDay } from './run-harvest-day';
 
 const SEED = 1;
-const DURATION_MS = 45 * 60_000;
+const DURATION_MS = 45 * MINUTE_MS;
 let day;
 
 beforeAll(async () => {

@@ -1,4 +1,5 @@
 // The desktop site, on which someone corrects loads: old ones, and new ones whose GPS fix is still pending.
+import { MINUTE_MS } from '@cartload/domain/durations';
 import { sortBy } from 'es-toolkit';
 
 import type { FarmScope } from '@/db/farm-scope';
@@ -10,7 +11,7 @@ import type { Random } from '../../dev/random';
 import { insertTruck } from '../support/records';
 import type { SimulatedBackend } from './simulated-backend';
 
-const EDIT_INTERVAL_MS = 4 * 60_000;
+const EDIT_INTERVAL_MS = 4 * MINUTE_MS;
 const REFRESH_INTERVAL_MS = 5000;
 
 export async function startSimulatedOffice(backend: SimulatedBackend, email: string, random: Random) {

@@ -1,4 +1,6 @@
 // The whole app runtime in a tractor's cab, with an operator who accepts recovery prompts after a while.
+import { MINUTE_MS } from '@cartload/domain/durations';
+
 import { startAppRuntime, type AppRuntime } from '@/runtime/app-runtime';
 
 import type { Random } from '../../dev/random';
@@ -10,7 +12,7 @@ import { SimulatedLocation } from './simulated-location';
 import { SimulatedScale } from './simulated-scale';
 
 const BACKGROUND_TICK_INTERVAL_MS = 5000;
-const PROMPT_ANSWER_INTERVAL_MS = 10 * 60_000;
+const PROMPT_ANSWER_INTERVAL_MS = 10 * MINUTE_MS;
 
 export type SimulatedTablet = Awaited<ReturnType<typeof startSimulatedTablet>>;
 

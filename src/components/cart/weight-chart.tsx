@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
 import { isNotNil } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
@@ -7,7 +8,7 @@ import { useRuntime } from '@/context/runtime-context';
 import { useTheme } from '@/context/theme-context';
 import { useLiveValue } from '@/hooks/use-recorder';
 
-const DURATION_MS = 5 * 60_000;
+const DURATION_MS = 5 * MINUTE_MS;
 const INTERVAL_MS = 2000;
 const INTERVAL_COUNT = DURATION_MS / INTERVAL_MS;
 const CHART_HEIGHT = 104;

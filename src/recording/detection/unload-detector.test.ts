@@ -1,6 +1,6 @@
-import { createDetectorDriver } from '../../../tests/support/detector-driver';
+import { HOUR_MS } from '@cartload/domain/durations';
 
-const HOUR_MS = 3_600_000;
+import { createDetectorDriver } from '../../../tests/support/detector-driver';
 
 describe('stability', () => {
   test('begins when the weight has held for 3 s', () => {

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
+
 import { saveTruckEmptiedAt } from '@/db/repositories/truck-loads';
 
 import { advanceTime, startTestCart } from '../../../tests/support/recording';
@@ -5,7 +7,6 @@ import { insertTransaction, insertTruck } from '../../../tests/support/records';
 import { SETTLE_MS } from '../../../tests/support/scale';
 import { getEmptiedAt } from './truck-fill';
 
-const MINUTE_MS = 60_000;
 const FLOW_LB_PER_SECOND = 900;
 
 async function startCartWithTruck({ capacityLb = 27_000, preferences = {}, settings = null } = {}) {

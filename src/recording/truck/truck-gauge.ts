@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cartload/domain/durations';
 import { isEqual, sumBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -12,7 +13,7 @@ import { createTruckAlarm } from './truck-alarm';
 import type { TruckFill } from './truck-fill';
 
 /** Long enough for a truck to reach a nearby bin, dump and return. */
-const IDLE_QUESTION_DELAY_MS = 10 * 60_000;
+const IDLE_QUESTION_DELAY_MS = 10 * MINUTE_MS;
 /** More than a cart's weight bounces as it drives off. */
 const MIN_CONTINUED_FLOW_LB = 2000;
 
