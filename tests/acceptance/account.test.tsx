@@ -156,11 +156,11 @@ describe('Backup', () => {
   });
 
   test('lists a rejected load and opens it', async () => {
-    async function seed(scope) {
+    async function seedRejectedLoad(scope) {
       await insertTransaction(scope, { id: 'rejected', loadNumber: 7 });
       await scope.driver.executeQuery('UPDATE transactions SET moisture_pct = 99', []);
     }
-    const { getPathname } = await renderApp({ ...signInAs(email), seed, initialUrl: '/backup' });
+    const { getPathname } = await renderApp({ ...signInAs(email), seed: seedRejectedLoad, initialUrl: '/backup' });
     await pressButton(/Load 7/);
     expect(getPathname()).toBe('/transactions/rejected');
   });

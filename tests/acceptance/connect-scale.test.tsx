@@ -108,11 +108,11 @@ describe('pairing', () => {
   });
 
   test('a replacement tablet takes over the cart with its calibration', async () => {
-    async function seed(scope) {
+    async function seedCalibratedCart(scope) {
       const cart = await createDeviceCart(scope, 'old-tablet', { scaleDeviceId: 'old', scaleName: MANUAL_SCALE.name });
       await updateCartSettings(scope, cart.id, { calibrationFactor: 1.02 });
     }
-    const { runtime, listRecords } = await openScreen({ seed });
+    const { runtime, listRecords } = await openScreen({ seed: seedCalibratedCart });
     await pressButton(/Simulator scale/);
     await chooseOption(/Record unloads/);
     await chooseOption(/Cart 1/);
@@ -188,11 +188,11 @@ describe('pairing during a restore', () => {
   });
 
   test('still waits after a sign-out that left the restore half done', async () => {
-    async function seed(scope) {
+    async function seedPartialRestore(scope) {
       await insertCart(scope);
       await pullCheckpoint.set(scope, { cursor: 'cursor-1', restoreProgress: { completedCount: 1, totalCount: 2 } });
     }
-    await openScreen({ seed });
+    await openScreen({ seed: seedPartialRestore });
     await pressButton(/Simulator scale/);
     expect(screen.getByText('Your records are not fully restored yet')).toBeOnTheScreen();
   });

@@ -8,7 +8,7 @@ import { chooseOption, enterText, openTab, pressButton } from '../support/screen
 import { renderApp } from '../support/screens/render-app';
 
 /** North 80 has a crop only in the previous season, and Church has one in this season. */
-async function seed(scope) {
+async function seedFields(scope) {
   await insertField(scope, { id: 'north', name: 'North 80' });
   await saveFieldSeason(scope, 'north', 2025, { cropId: 'crop-oats' });
   await insertField(scope, { id: 'church', name: 'Church' });
@@ -16,7 +16,7 @@ async function seed(scope) {
 }
 
 async function openPicker(label) {
-  const app = await renderApp({ seed });
+  const app = await renderApp({ seed: seedFields });
   await pressButton(`${label}: Choose`);
   return app;
 }
@@ -135,7 +135,7 @@ describe('Add new', () => {
 
 describe('an archived item', () => {
   beforeEach(async () => {
-    const app = await renderApp({ seed, preferences: { currentFieldId: 'church' } });
+    const app = await renderApp({ seed: seedFields, preferences: { currentFieldId: 'church' } });
     await app.write(async (scope) => {
       await insertTransaction(scope, { fieldId: 'church' });
       await updateRecord(scope, 'fields', 'church', { archived: true });

@@ -17,12 +17,12 @@ const ITEMS = [
 ];
 
 async function openList(listName, options = {}) {
-  async function seed(scope) {
+  async function seedListItems(scope) {
     await insertField(scope, { id: 'north', acres: 80 });
     await insertTruck(scope, { id: 'semi', capacityLb: 55_000 });
     await insertDestination(scope);
   }
-  return renderApp({ initialUrl: `/lists/${listName}`, seed, ...options });
+  return renderApp({ initialUrl: `/lists/${listName}`, seed: seedListItems, ...options });
 }
 
 async function openItem(listName, name, options) {

@@ -10,14 +10,14 @@ const LAST_SEASON = '2025-10-14T12:00:00.000Z';
 
 /** Starts with one 28,000 lb load of corn in Bin A, plus extraLoads. */
 function renderHarvest(initialUrl, { extraLoads = [], destination = {}, unit = 'lb', ...options } = {}) {
-  async function seed(scope) {
+  async function seedHarvest(scope) {
     await insertField(scope, { id: 'north', acres: 2 });
     await insertTruck(scope, { id: 'red' });
     await insertDestination(scope, { id: 'bin', capacityAmount: 1000, ...destination });
     await insertDestination(scope, { id: 'bag', name: 'Spare bag', type: 'bag', archived: true });
     for (const values of [{}, ...extraLoads]) await insertTransaction(scope, { ...CORN_LOAD, ...values });
   }
-  return renderApp({ initialUrl, seed, preferences: { unit }, ...options });
+  return renderApp({ initialUrl, seed: seedHarvest, preferences: { unit }, ...options });
 }
 
 function findRow(name) {

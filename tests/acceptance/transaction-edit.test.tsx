@@ -17,11 +17,11 @@ async function openScreen(options) {
 
 /** Opens a 28,000 lb load of corn. */
 function openLoad(values = {}, options = {}) {
-  async function seed(scope) {
+  async function seedLoad(scope) {
     await insertTransactionLists(scope);
     await insertTransaction(scope, { ...NORTH_SELECTION, id: 'load', loadNumber: 312, ...values });
   }
-  return openScreen({ initialUrl: '/transactions/load', seed, ...options });
+  return openScreen({ initialUrl: '/transactions/load', seed: seedLoad, ...options });
 }
 
 function openNewLoad(preferences = {}) {

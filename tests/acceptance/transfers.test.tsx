@@ -25,11 +25,11 @@ async function openNewSale(amountText) {
 
 /** Opens a stored transfer of 4,000 lb from Bin A to Elevator B. */
 async function openStoredTransfer(unit = 'lb') {
-  async function seed(scope) {
+  async function seedTransfer(scope) {
     await seedBinWith10000Lb(scope);
     await insertTransfer(scope, { fromDestinationId: 'bin', toDestinationId: 'elevator', cropId: 'crop-corn' });
   }
-  const app = await renderApp({ initialUrl: '/destinations/bin', seed, preferences: { unit } });
+  const app = await renderApp({ initialUrl: '/destinations/bin', seed: seedTransfer, preferences: { unit } });
   await pressButton(/To Elevator B/);
   return app;
 }

@@ -34,31 +34,31 @@ function decodeChunks(chunks) {
 }
 
 test('chunking never changes the readings', () => {
-  const check = (bytes, chunkLengths) => {
+  const checkProperty = (bytes, chunkLengths) => {
     expect(decodeChunks(splitBytes(bytes, chunkLengths))).toEqual(decodeChunks([bytes]));
   };
-  assert(property(mixedStreamArbitrary, chunkLengthsArbitrary, check), RUN_OPTIONS);
+  assert(property(mixedStreamArbitrary, chunkLengthsArbitrary, checkProperty), RUN_OPTIONS);
 });
 
 test('every weight sent with parity bits is decoded, in order', () => {
-  const check = (frames) => {
+  const checkProperty = (frames) => {
     const bytes = addParityBits(encodeText(`\n${frames.map(({ text }) => text).join('')}`));
     expect(decodeChunks([bytes]).map(({ rawLb }) => rawLb)).toEqual(frames.map(({ weightLb }) => weightLb));
   };
-  assert(property(array(weightFrameArbitrary), check), RUN_OPTIONS);
+  assert(property(array(weightFrameArbitrary), checkProperty), RUN_OPTIONS);
 });
 
 test('a stream joined at any byte yields no wrong weight', () => {
-  const check = ({ weightLb, text }, offset) => {
+  const checkProperty = ({ weightLb, text }, offset) => {
     const readings = decodeChunks([encodeText(text.repeat(3).slice(offset % text.length))]);
     expect(new Set(readings.map(({ rawLb }) => rawLb))).toEqual(new Set([weightLb]));
   };
-  assert(property(weightFrameArbitrary, nat(), check), RUN_OPTIONS);
+  assert(property(weightFrameArbitrary, nat(), checkProperty), RUN_OPTIONS);
 });
 
 test('random bytes never throw', () => {
-  const check = (bytes) => {
+  const checkProperty = (bytes) => {
     expect(() => decodeChunks([bytes])).not.toThrow();
   };
-  assert(property(uint8Array({ maxLength: 2000, size: 'max' }), check), RUN_OPTIONS);
+  assert(property(uint8Array({ maxLength: 2000, size: 'max' }), checkProperty), RUN_OPTIONS);
 });
