@@ -97,6 +97,18 @@ test('does not apply a change again after a lost acknowledgement and a restart',
   expect(await getLiveCart()).toMatchObject({ settings: { thresholdLb: 600 }, pendingSettings: null });
 });
 
+test('does not apply an earlier change that a restored server repeats', async () => {
+  const { farmId, id: cartId } = getCart();
+  await owner.callRoute('changeCartSettings', { params: { id: cartId }, body: { calibrationFactor: 1.1 } });
+  const backedUpRow = await fixture.store.remoteSettings.findRow({ farmId, cartId });
+  await syncTablet();
+  await sendChange({ calibrationFactor: 1.02 });
+
+  await fixture.store.remoteSettings.upsertRow(backedUpRow);
+  await syncTablet();
+  expect(await getLiveCart()).toMatchObject({ settings: { calibrationFactor: 1.02 }, pendingSettings: null });
+});
+
 test('waits for the next sync before it repeats a failed acknowledgement', async () => {
   dropAcknowledgements();
   const paths = recordRequestPaths(services);

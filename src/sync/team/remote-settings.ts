@@ -1,6 +1,6 @@
 // Applies the owner's remote change to this device's cart, between unloads and once per version.
 import type { PendingCartSettings, SettingsChange } from '@cartload/domain/api/carts';
-import { isEqual, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FarmData } from '@/db/farm-data';
@@ -47,8 +47,13 @@ export async function startRemoteSettings({
     return sync.status.getState().pendingCartSettings.find(({ cartId }) => cartId === cart?.id);
   }
 
+  /** A server that was restored from a backup can repeat an earlier version. */
+  function hasAppliedChange({ cartId, version }: PendingCartSettings): boolean {
+    return cartId === appliedChange?.cartId && version <= appliedChange.version;
+  }
+
   async function applyChange(change: PendingCartSettings): Promise<boolean> {
-    if (isEqual(change, appliedChange)) return true;
+    if (hasAppliedChange(change)) return true;
     const isApplied = await farmData.write(async (scope) => {
       // An unload can start while this write waits for the lock.
       if (!canApply()) return false;
@@ -79,7 +84,7 @@ export async function startRemoteSettings({
 
   function checkForChange(): void {
     const change = findChange();
-    const isApplied = isEqual(change, appliedChange);
+    const isApplied = change !== undefined && hasAppliedChange(change);
     state.setState({ pendingSettings: change && !isApplied ? change.settings : null });
     if (!change || isProcessing || !canApply()) return;
     if (isApplied && sync.status.getState().failure) return;
