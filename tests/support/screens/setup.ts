@@ -9,3 +9,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// React captures a stack trace for every element that it creates, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
