@@ -3,6 +3,7 @@ import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { delay } from 'es-toolkit';
+import { Client } from 'pg';
 
 import { createStandInIdToken, createStandInReceipt, TEST_LOGINS } from '../../dev/test-logins';
 import { startPostgresServer, startServerInstance } from '../../tests/support/server';
@@ -45,6 +46,14 @@ function postJson(url, body, headers) {
     headers: { 'content-type': 'application/json', ...headers },
     body: JSON.stringify(body),
   });
+}
+
+async function waitForBlockedQuery() {
+  const client = new Client(devServer.databaseUrl);
+  await client.connect();
+  const query = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  while ((await client.query(query)).rowCount === 0) await delay(10);
+  await client.end();
 }
 
 function runBuiltScript(scriptArguments, env) {
@@ -115,8 +124,7 @@ test('finishes a push in progress before it exits on SIGTERM', async () => {
       { farmId, records },
       { authorization: `Bearer ${owner.sessionToken}` },
     );
-    await delay(200);
-    await fetch(`${instance.url}/health`);
+    await waitForBlockedQuery();
     const exit = instance.stop();
     await delay(200);
     return [push, exit];
