@@ -1,5 +1,7 @@
-import { act, cleanupAsync } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
+import { ExpoRoot, usePathname } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { useEffect } from 'react';
 
 import { AppShell } from '@/components/shell/app-shell';
 import { listRecords } from '@/db/repositories/records';
@@ -9,7 +11,18 @@ import { createNodeServices } from '../../../dev/node/create-node-services';
 import { START_TIME } from '../clock';
 import { advanceTime } from './interactions';
 
+const routes = getMockContext('./src/app');
+
 let runningRuntime = null;
+let currentPathname = null;
+
+function PathnameObserver() {
+  const pathname = usePathname();
+  useEffect(() => {
+    currentPathname = pathname;
+  }, [pathname]);
+  return null;
+}
 
 beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME });
@@ -47,15 +60,20 @@ export async function renderApp({
     runtime.preferences.setState(preferences);
   }
 
-  const wrapper = ({ children }) => <AppShell launcher={launcher}>{children}</AppShell>;
-  const { getPathname } = renderRouter('./src/app', { initialUrl, wrapper });
+  // Expo Router's renderRouter would reinstall the fake clock, and so discard the timers that the launch started.
+  render(
+    <AppShell launcher={launcher}>
+      <ExpoRoot context={routes} location={initialUrl} />
+      <PathnameObserver />
+    </AppShell>,
+  );
   await advanceTime(0);
   await advanceTime(0);
 
   return {
     services,
     runtime,
-    getPathname,
+    getPathname: () => currentPathname,
     listRecords: (entityName) => runtime.farmData.read((scope) => listRecords(scope, entityName)),
     async write(mutation) {
       await act(() => runtime.farmData.write(mutation));
