@@ -1,8 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { use, useCallback, useRef } from 'react';
 
 import { useConfirmation } from '@/context/confirmation-context';
+import { SetHasUnsavedFormContext } from '@/context/unsaved-form-context';
 import { navigateBack } from '@/lib/navigation';
 
 import { useCloseWarning } from './use-close-warning';
@@ -14,9 +15,17 @@ import { useCloseWarning } from './use-close-warning';
 export function useFormExit(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const setHasUnsavedForm = use(SetHasUnsavedFormContext);
   const isExitAllowed = useRef(false);
 
   useCloseWarning('unsavedForm', hasUnsavedChanges);
+  useFocusEffect(
+    useCallback(() => {
+      setHasUnsavedForm(hasUnsavedChanges);
+      return () => setHasUnsavedForm(false);
+    }, [hasUnsavedChanges, setHasUnsavedForm]),
+  );
+
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const shouldExit =
       isExitAllowed.current ||

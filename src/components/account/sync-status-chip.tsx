@@ -5,7 +5,7 @@ import { useBackupState } from '@/hooks/use-backup';
 
 import { BACKUP_APPEARANCE } from './backup-appearance';
 
-export function SyncStatusChip() {
+export function SyncStatusChip({ openPage = router.push }: { openPage?(path: string): void }) {
   const { label, icon, tone } = BACKUP_APPEARANCE[useBackupState()];
-  return <Chip label={label} icon={icon} tone={tone} onPress={() => router.push('/backup')} />;
+  return <Chip label={label} icon={icon} tone={tone} onPress={() => openPage('/backup')} />;
 }

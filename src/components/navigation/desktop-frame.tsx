@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IsTabScreenContext } from '@/context/tab-context';
+import { SetHasUnsavedFormContext } from '@/context/unsaved-form-context';
 import { useSyncStatus } from '@/hooks/use-backup';
 import { useCapabilities } from '@/hooks/use-capabilities';
 import { useCloseWarning } from '@/hooks/use-close-warning';
@@ -19,6 +20,7 @@ export function DesktopFrame({ children }: { children: ReactNode }) {
   const pathname = usePathname();
   const { canEdit } = useCapabilities();
   const mainRef = useRef<View>(null);
+  const [hasUnsavedForm, setHasUnsavedForm] = useState(false);
   const activePath = findSidebarPath(pathname);
   useSeasonPersistence();
   useCloseWarning('unsentEdits', useSyncStatus().unsyncedCount > 0);
@@ -26,10 +28,12 @@ export function DesktopFrame({ children }: { children: ReactNode }) {
   return (
     <View style={styles.frame}>
       {isWide && <SkipButton onPress={() => mainRef.current?.focus()} />}
-      {isWide && <Sidebar activePath={activePath} />}
+      {isWide && <Sidebar activePath={activePath} hasUnsavedForm={hasUnsavedForm} />}
       <View ref={mainRef} role="main" tabIndex={-1} style={styles.main}>
         {!canEdit && pathname !== '/upgrade' && <ViewOnlyBar />}
-        <IsTabScreenContext value={isWide && pathname === activePath}>{children}</IsTabScreenContext>
+        <IsTabScreenContext value={isWide && pathname === activePath}>
+          <SetHasUnsavedFormContext value={setHasUnsavedForm}>{children}</SetHasUnsavedFormContext>
+        </IsTabScreenContext>
       </View>
     </View>
   );

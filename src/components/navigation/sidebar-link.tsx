@@ -9,11 +9,17 @@ import { createStyles } from '@/context/theme-context';
 
 import type { SidebarEntry } from './sidebar-groups';
 
-export function SidebarLink({ entry, isActive }: { entry: SidebarEntry; isActive: boolean }) {
+interface SidebarLinkProps {
+  entry: SidebarEntry;
+  isActive: boolean;
+  shouldReplace: boolean;
+}
+
+export function SidebarLink({ entry, isActive, shouldReplace }: SidebarLinkProps) {
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
   return (
-    <Link href={entry.path} asChild>
+    <Link href={entry.path} replace={shouldReplace} asChild>
       <Pressable
         aria-current={isActive ? 'page' : undefined}
         onHoverIn={() => setIsHovered(true)}

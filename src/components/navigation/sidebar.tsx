@@ -12,9 +12,16 @@ import { useCatalog } from '@/hooks/use-catalog';
 import { SIDEBAR_GROUPS } from './sidebar-groups';
 import { SidebarLink } from './sidebar-link';
 
-export function Sidebar({ activePath }: { activePath: string | undefined }) {
+interface SidebarProps {
+  activePath: string | undefined;
+  /** A page then replaces the form instead of covering it, so that the form asks before it closes. */
+  hasUnsavedForm: boolean;
+}
+
+export function Sidebar({ activePath, hasUnsavedForm }: SidebarProps) {
   const styles = useStyles();
   const { farm } = useCatalog();
+  const openPage = hasUnsavedForm ? router.replace : router.navigate;
 
   return (
     <View role="navigation" aria-label="Main" style={styles.sidebar}>
@@ -34,18 +41,23 @@ export function Sidebar({ activePath }: { activePath: string | undefined }) {
               {title}
             </Text>
             {entries.map((entry) => (
-              <SidebarLink key={entry.path} entry={entry} isActive={entry.path === activePath} />
+              <SidebarLink
+                key={entry.path}
+                entry={entry}
+                isActive={entry.path === activePath}
+                shouldReplace={hasUnsavedForm}
+              />
             ))}
           </View>
         ))}
       </ScrollView>
       <View style={styles.footer}>
-        <SyncStatusChip />
+        <SyncStatusChip openPage={openPage} />
         <IconButton
           icon="account-circle"
           label="Account"
           color="foregroundMuted"
-          onPress={() => router.navigate('/account')}
+          onPress={() => openPage('/account')}
         />
       </View>
     </View>
