@@ -83,6 +83,8 @@ export const layout = {
   /** For controls that the operator presses in a moving cab. */
   cabTouchTarget: 56,
   wideBreakpoint: 900,
+  shortBreakpoint: 500,
+  minLandscapeWidth: 640,
   narrowContentWidth: 720,
   wideContentWidth: 1600,
 };

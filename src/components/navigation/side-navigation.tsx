@@ -1,5 +1,4 @@
-import { router, usePathname } from 'expo-router';
-import { useState } from 'react';
+import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,16 +8,15 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { createStyles } from '@/context/theme-context';
+import { useIsShort } from '@/hooks/use-is-short';
 
 import { TABS } from './tabs';
 
 /** The tabs of a tablet. It stays visible beside the screens that are pushed over a tab. */
-export function SideNavigation() {
+export function SideNavigation({ activePath }: { activePath: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const pathname = usePathname();
-  const [activePath, setActivePath] = useState(pathname);
-  if (pathname !== activePath && TABS.some((tab) => tab.path === pathname)) setActivePath(pathname);
+  const isShort = useIsShort();
 
   function openTab(path: string) {
     if (router.canDismiss()) router.dismissTo(path);
@@ -28,7 +26,7 @@ export function SideNavigation() {
   return (
     <View style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Logo size={52} />
+        {!isShort && <Logo size={52} />}
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ path, label, icon }) => {
             const isActive = path === activePath;

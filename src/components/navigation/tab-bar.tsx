@@ -6,9 +6,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { durationsMs } from '@/constants/motion';
-import { radii, spacing } from '@/constants/theme';
+import { layout, radii, spacing } from '@/constants/theme';
 import { useServices } from '@/context/runtime-context';
 import { createStyles } from '@/context/theme-context';
+import { useIsShort } from '@/hooks/use-is-short';
 
 import { getTabs, TABS } from './tabs';
 
@@ -16,6 +17,7 @@ const TAB_WIDTH_PCT = 100 / TABS.length;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const isShort = useIsShort();
   const tabs = getTabs(useServices().clientType);
   const activeIndex = state.index;
   const indicatorPosition = useAnimatedStyle(() => ({
@@ -36,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={index === activeIndex}
               onPress={() => navigation.navigate(routeName)}
-              style={styles.tab}
+              style={[styles.tab, isShort && styles.inlineTab]}
             >
               <Icon name={icon} size={26} color={color} />
               <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
@@ -54,6 +56,7 @@ const useStyles = createStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  inlineTab: { minHeight: layout.minTouchTarget, flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   indicatorSlot: { position: 'absolute', top: -1, width: `${TAB_WIDTH_PCT}%`, alignItems: 'center' },
   indicator: { width: spacing.xxl, height: 3, borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

@@ -1,12 +1,12 @@
 import { LIST_ID_KEYS, LIST_NAMES, type ListItem, type ListName } from '@cartload/domain/entities/lists';
+import { partition } from 'es-toolkit';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { LIST_APPEARANCE } from '@/components/lists/list-appearance';
 import { ListItemPicker } from '@/components/lists/list-item-picker';
 import { SeasonPicker } from '@/components/pickers/season-picker';
 import { Chip } from '@/components/ui/chip';
-import { spacing } from '@/constants/theme';
+import { ChipRow } from '@/components/ui/chip-row';
 import { findById } from '@/db/repositories/catalog';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useTransactionFilter } from '@/hooks/use-transaction-filter';
@@ -57,12 +57,14 @@ export function TransactionFilterBar() {
       clearedParams: { [LIST_ID_KEYS[name]]: undefined },
     })),
   ];
+  const [activeChips, inactiveChips] = partition(chips, (chip) => chip.value !== null);
 
   return (
     <>
-      <View style={styles.bar}>
+      {/* A new key scrolls back to the active filters. */}
+      <ChipRow key={activeChips.length}>
         {!days && <SeasonPicker />}
-        {chips.map(({ name, label, value, clearedParams }) =>
+        {[...activeChips, ...inactiveChips].map(({ name, label, value, clearedParams }) =>
           value === null ? (
             <Chip
               key={name}
@@ -82,7 +84,7 @@ export function TransactionFilterBar() {
             />
           ),
         )}
-      </View>
+      </ChipRow>
       {openPicker === 'date' && <DateFilterSheet onSelect={applyParams} onClose={closePicker} />}
       {openPicker !== null && openPicker !== 'date' && (
         <ListItemPicker
@@ -96,7 +98,3 @@ export function TransactionFilterBar() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.sm },
-});

@@ -48,5 +48,5 @@ export function AmountInput({ form: { control, draft, changeDraft } }: { form: T
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   amount: { flex: 1 },
-  unit: { width: UNIT_OPTIONS.length * (layout.minTouchTarget + spacing.xs), gap: spacing.sm },
+  unit: { minWidth: UNIT_OPTIONS.length * (layout.minTouchTarget + spacing.xs), gap: spacing.sm },
 });

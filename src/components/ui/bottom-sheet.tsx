@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs } from '@/constants/motion';
 import { radii, spacing } from '@/constants/theme';
 import { createStyles } from '@/context/theme-context';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useIsWide } from '@/hooks/use-is-wide';
 
 import { IconButton } from './icon-button';
@@ -15,7 +16,7 @@ import { Text } from './text';
 interface BottomSheetProps {
   title: string;
   onClose(): void;
-  /** Stays below the scrolling content. */
+  /** Stays below the scrolling content. In a short window it scrolls too, leaving room for an input and the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -28,7 +29,9 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isShort = useIsShort();
 
+  const isCentered = isWide && !isShort;
   return (
     <Modal
       transparent
@@ -38,14 +41,14 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isCentered && styles.centered]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Animated.View
           entering={FadeInDown.duration(durationsMs.entrance)}
           style={[
             styles.sheet,
-            { marginTop: insets.top + spacing.xl },
-            isWide ? styles.centeredSheet : { paddingBottom: insets.bottom },
+            { marginTop: insets.top + (isShort ? spacing.xs : spacing.xl) },
+            isCentered ? styles.centeredSheet : { paddingBottom: insets.bottom },
           ]}
         >
           <View style={styles.header}>
@@ -56,8 +59,9 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
+            {isShort && footer}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && !isShort && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

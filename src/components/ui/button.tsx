@@ -11,6 +11,7 @@ const VARIANTS = {
   primary: { container: 'primary', content: 'onPrimary' },
   tonal: { container: 'primaryContainer', content: 'primary' },
   secondary: { container: 'surfaceMuted', content: 'foreground' },
+  bannerSecondary: { container: 'surface', content: 'foreground' },
   destructive: { container: 'errorContainer', content: 'error' },
   plain: { container: null, content: 'primary' },
   heroPrimary: { container: 'onHero', content: 'heroEnd' },

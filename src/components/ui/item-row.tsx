@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { maxWidth: '100%', flexGrow: 1, flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { layout, spacing } from '@/constants/theme';
 import { IsTabScreenContext } from '@/context/tab-context';
 import { createStyles } from '@/context/theme-context';
 import { useIsWideDesktop } from '@/hooks/use-is-desktop';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { usePageTitle } from '@/hooks/use-page-title';
 
@@ -22,7 +23,7 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** Limits the content to one readable column on a wide screen. */
   isNarrow?: boolean;
-  /** Stays at the bottom of the screen, above the keyboard. */
+  /** Stays at the bottom of the screen, and above the keyboard unless that would cover the focused input. */
   footer?: ReactNode;
   /** The desktop site shows it after actions. */
   floatingButton?: ReactNode;
@@ -43,6 +44,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const isWideDesktop = useIsWideDesktop();
   const isTabScreen = use(IsTabScreenContext);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -76,7 +78,7 @@ export function Screen({
       <View style={isWideDesktop && isScrollable && footer ? styles.fittedBody : styles.body}>
         {isScrollable ? (
           <KeyboardAwareScrollView
-            bottomOffset={footerHeight + spacing.xxl}
+            bottomOffset={(isShort ? 0 : footerHeight) + spacing.xxl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >
@@ -94,12 +96,12 @@ export function Screen({
         )}
       </View>
       {footer && (
-        <KeyboardStickyView offset={{ opened: safeAreaStyle.paddingBottom }}>
+        <KeyboardStickyView enabled={!isShort} offset={{ opened: safeAreaStyle.paddingBottom }}>
           <View
-            style={[columnStyle, styles.footer]}
+            style={[columnStyle, styles.footer, isShort && styles.shortFooter]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {isWideDesktop && !isNarrow ? <View style={styles.desktopFooter}>{footer}</View> : footer}
+            {isWide && isScrollable && !isNarrow ? <View style={styles.wideFooter}>{footer}</View> : footer}
           </View>
         </KeyboardStickyView>
       )}
@@ -122,6 +124,7 @@ const useStyles = createStyles(({ colors }) => ({
   floatingLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   floatingColumn: { flex: 1, pointerEvents: 'box-none' },
   // Lines up with the second of TwoColumns.
-  desktopFooter: { width: '50%', alignSelf: 'flex-end', gap: spacing.sm, paddingLeft: spacing.xl / 2 },
+  wideFooter: { width: '50%', alignSelf: 'flex-end', gap: spacing.sm, paddingLeft: spacing.xl / 2 },
   footer: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.background },
+  shortFooter: { paddingVertical: spacing.xs },
 }));

@@ -46,7 +46,8 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyles(({ colors, name }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.surfaceMuted },
+  // With large text, a segment moves to a second row instead of breaking inside a word.
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.control, backgroundColor: colors.surfaceMuted },
   touchTarget: {
     flexGrow: 1,
     flexShrink: 1,

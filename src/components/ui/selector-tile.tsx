@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { spacing, type Tone } from '@/constants/theme';
 import { createStyles } from '@/context/theme-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { getCardStyle } from './card';
 import type { IconName } from './icon';
@@ -22,9 +23,10 @@ interface SelectorTileProps {
 /** Shows the current choice and opens its picker. Its accessible name is "label: value". */
 export function SelectorTile({ label, value, placeholder = 'Choose', icon, tone, onPress }: SelectorTileProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable aria-label={`${label}: ${value ?? placeholder}`} onPress={onPress} style={styles.tile}>
-      <IconTile icon={icon} tone={tone} />
+      {!hasLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
         <Text variant="caption">{label}</Text>
         <Text variant="heading" color={value === null ? 'primary' : 'foreground'} numberOfLines={2}>

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/context/runtime-context';
 import { useAccount } from '@/hooks/use-account';
 import { useEntitlement, usePurchase } from '@/hooks/use-billing';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { formatCount } from '@/lib/format-number';
 import type { PlanOffer } from '@/sync/billing/billing-service';
 
@@ -33,6 +34,7 @@ export function OfferPicker({ offers }: { offers: PlanOffer[] }) {
   const { pendingStep } = useStore(useRuntime().billing.state);
   const isSignedIn = useAccount() !== null;
   const entitlement = useEntitlement();
+  const hasLargeText = useHasLargeText();
   const purchase = usePurchase();
   const [chosenPlanId, setChosenPlanId] = useState<string | null>(null);
   const { minLicenseCount } = useLocalSearchParams<{ minLicenseCount?: string }>();
@@ -50,7 +52,7 @@ export function OfferPicker({ offers }: { offers: PlanOffer[] }) {
         trailing={<Text variant="caption">Invite others with {MIN_TEAM_LICENSE_COUNT} or more</Text>}
       >
         <View role="radiogroup" aria-label="Licenses">
-          <Grid columnCount={2}>
+          <Grid columnCount={hasLargeText ? 1 : 2}>
             {offers.map((offer) => (
               <OfferOption
                 key={offer.planId}
