@@ -160,8 +160,8 @@ describe('multi-select', () => {
     await pressButton('Select');
     await pressButton('Select day: Yesterday');
     await pressButton('Change moisture');
-    await enterText('Moisture', '17,2');
-    await pressButton('Set moisture');
+    await enterText('Moisture of the selected loads', '17,2');
+    await pressButton('Save');
     expect(await listLoads()).toMatchObject([{ moisturePct: null }, { moisturePct: 17.2 }]);
   });
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { MoistureSheet } from '@/components/cart/moisture-sheet';
+import { TypedMoistureSheet } from '@/components/cart/typed-moisture-sheet';
 import { WeightControls } from '@/components/cart/weight-controls';
 import { Text } from '@/components/ui/text';
 
@@ -13,7 +13,7 @@ export function ManualModeControls() {
       <Text variant="label" color="onHeroGrain" isCentered>
         Unloading grain? Record its start and end, or it won’t count in your totals.
       </Text>
-      {isEditingMoisture && <MoistureSheet onClose={() => setIsEditingMoisture(false)} />}
+      {isEditingMoisture && <TypedMoistureSheet onClose={() => setIsEditingMoisture(false)} />}
     </>
   );
 }

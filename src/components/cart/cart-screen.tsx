@@ -6,6 +6,7 @@ import { SyncStatusChip } from '@/components/account/sync-status-chip';
 import { Screen } from '@/components/ui/screen';
 import { layout, spacing } from '@/constants/theme';
 import { useTodayCaption } from '@/hooks/use-cart-activity';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useRecordingSetup } from '@/hooks/use-recorder';
 import { useRecordingNotices } from '@/hooks/use-recording-notices';
@@ -14,9 +15,9 @@ import { useScaleKeepAwake } from '@/hooks/use-scale-keep-awake';
 import { CartBanners } from './banners/cart-banners';
 import { CurrentSelection } from './current-selection';
 import { LastUnloads } from './last-unloads';
-import { MoistureSheet } from './moisture-sheet';
 import { SetupChecklist } from './setup-checklist';
 import { TruckFillCard } from './truck-fill-card';
+import { TypedMoistureSheet } from './typed-moisture-sheet';
 import { WeightCard } from './weight-card';
 
 /** Keeps the buttons below a focused input above the keyboard. */
@@ -26,6 +27,7 @@ export function CartScreen() {
   useRecordingNotices();
   useScaleKeepAwake();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const { role, cart } = useRecordingSetup().binding;
   const cartId = cart?.id ?? null;
   const todayCaption = useTodayCaption(cartId);
@@ -33,17 +35,19 @@ export function CartScreen() {
   const [isEditingMoisture, setIsEditingMoisture] = useState(false);
 
   const isWatching = role === 'watch';
-  const weightCard = <WeightCard onEditMoisture={() => setIsEditingMoisture(true)} />;
+  // In one column, a phone in landscape would have every prompt out of view.
+  const hasTwoColumns = isWide || isShort;
+  const weightCard = <WeightCard isFullHeight={hasTwoColumns} onEditMoisture={() => setIsEditingMoisture(true)} />;
   const truckFillCard = !isWatching && <TruckFillCard />;
 
   return (
     <Screen title={cart?.name ?? 'Cart'} subtitle={todayCaption} actions={<SyncStatusChip />} isScrollable={false}>
       <View style={styles.columns}>
-        {isWide && (
-          <View style={styles.weightColumn}>
-            <ScrollView contentContainerStyle={styles.columnContent}>
+        {hasTwoColumns && (
+          <View style={isShort ? styles.shortWeightColumn : styles.weightColumn}>
+            <ScrollView contentContainerStyle={[styles.columnContent, isShort && styles.shortColumnContent]}>
               {weightCard}
-              {truckFillCard}
+              {!isShort && truckFillCard}
             </ScrollView>
           </View>
         )}
@@ -54,16 +58,17 @@ export function CartScreen() {
             showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.columnContent}
           >
-            {!isWide && weightCard}
+            {!hasTwoColumns && weightCard}
             <CartBanners />
-            {!isWatching && <CurrentSelection columnCount={isWide ? 1 : 2} />}
-            {!isWide && truckFillCard}
+            {isShort && truckFillCard}
+            {!isWatching && <CurrentSelection columnCount={hasTwoColumns ? 1 : 2} />}
+            {!hasTwoColumns && truckFillCard}
             {!isWatching && <SetupChecklist />}
             <LastUnloads cartId={cartId} />
           </KeyboardAwareScrollView>
         </View>
       </View>
-      {isEditingMoisture && <MoistureSheet onClose={() => setIsEditingMoisture(false)} />}
+      {isEditingMoisture && <TypedMoistureSheet onClose={() => setIsEditingMoisture(false)} />}
     </Screen>
   );
 }
@@ -71,6 +76,8 @@ export function CartScreen() {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   weightColumn: { flex: 7 },
+  shortWeightColumn: { flex: 5 },
   mainColumn: { flex: 4, minWidth: 280 },
   columnContent: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xl },
+  shortColumnContent: { paddingBottom: spacing.sm },
 });

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { layout, radii, spacing, type ColorName } from '@/constants/theme';
 import { createStyles } from '@/context/theme-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useIsWide } from '@/hooks/use-is-wide';
 
 interface HeroFigureProps {
@@ -12,13 +14,15 @@ interface HeroFigureProps {
 }
 
 export function HeroFigure({ label, value, color = 'onHero' }: HeroFigureProps) {
-  const isWide = useIsWide();
+  const isShort = useIsShort();
+  const isLarge = useIsWide() && !isShort;
+  const phoneVariant = useHasLargeText() ? 'value' : 'figure';
   return (
     <View accessible role="img" aria-label={`${label}: ${value}`} style={useStyles().figure}>
       <Text variant="caption" color="onHeroMuted">
         {label}
       </Text>
-      <Text variant={isWide ? 'display' : 'figure'} color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={isLarge ? 'display' : phoneVariant} color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useRuntime } from '@/context/runtime-context';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useLiveValue } from '@/hooks/use-recorder';
 import { useDeviceAccess, useScaleState } from '@/hooks/use-scale';
@@ -23,7 +24,8 @@ function describeConnection({ pairing, status, problem }: ScaleConnectionState, 
 /** The content of the weight card while no scale is connected. */
 export function NoScaleView() {
   const { scale } = useRuntime();
-  const isWide = useIsWide();
+  const isShort = useIsShort();
+  const isLarge = useIsWide() && !isShort;
   const connection = useScaleState();
   const isBluetoothReady = useDeviceAccess().bluetoothStatus === 'ready';
   const linkLoss = useLiveValue((state) => connection.pairing && state.linkLoss);
@@ -36,9 +38,9 @@ export function NoScaleView() {
         <IconTile
           icon={connection.status === 'connecting' ? 'bluetooth-connect' : 'bluetooth-off'}
           tone="hero"
-          size={isWide ? 88 : 52}
+          size={isLarge ? 88 : 52}
         />
-        <Text variant={isWide ? 'display' : 'figure'} color="onHero" isCentered>
+        <Text variant={isLarge ? 'display' : 'figure'} color="onHero" isCentered>
           {linkLoss ? 'Scale disconnected' : 'No scale connected'}
         </Text>
         <Text color="onHeroMuted" isCentered>

@@ -19,7 +19,7 @@ export function TruckQuestion({ truckName, question, onEmpty }: TruckQuestionPro
   return (
     <Banner tone="info" icon="truck" title={title}>
       <Grid columnCount={2}>
-        <Button label="Still loaded" variant="secondary" onPress={truckGauge.confirmLoad} />
+        <Button label="Still loaded" variant="bannerSecondary" onPress={truckGauge.confirmLoad} />
         <Button label="Yes, empty" onPress={onEmpty} />
       </Grid>
     </Banner>

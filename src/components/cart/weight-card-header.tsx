@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -8,16 +9,17 @@ import { HeroChip } from './hero-chip';
 import { ModeChip } from './mode-chip';
 import { StabilityBadge } from './stability-badge';
 
-/** The narrowest screen that fits "Unloading", "Connected" and "Manual" in one row. */
-const MIN_FULL_LABEL_WIDTH = 390;
+/** The narrowest row that fits "Unloading", "Connected" and "Manual". */
+const MIN_FULL_LABEL_WIDTH = 326;
 
 export function WeightCardHeader() {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
   const { binding } = useRecordingSetup();
   const connectionLabel = binding.role === 'record' ? 'Connected' : 'Watching only';
   const isAbbreviated = binding.role === 'record' && width / fontScale < MIN_FULL_LABEL_WIDTH;
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <View style={styles.stability}>
         <StabilityBadge />
       </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { LIST_APPEARANCE } from '@/components/lists/list-appearance';
 import { ListItemPicker } from '@/components/lists/list-item-picker';
+import { MoistureSheet } from '@/components/pickers/moisture-sheet';
 import { getCardStyle } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -15,8 +16,6 @@ import { useRuntime } from '@/context/runtime-context';
 import { createStyles } from '@/context/theme-context';
 import { useBulkEdit } from '@/hooks/use-load-actions';
 import { createListChange, createMoistureChange, type DescribedChanges } from '@/lib/transactions/bulk-changes';
-
-import { MoistureSheet } from './moisture-sheet';
 
 const MOISTURE_ACTION = { name: 'moisture', label: 'Moisture', icon: 'water-percent', tone: 'info' } as const;
 const ACTIONS = [...LIST_NAMES.map((name) => ({ name, ...LIST_APPEARANCE[name] })), MOISTURE_ACTION];
@@ -67,7 +66,10 @@ export function BulkEditBar({ selectedIds, range, isInline, onDone }: BulkEditBa
       </View>
       {openPicker === 'moisture' && (
         <MoistureSheet
-          onSelect={(moisturePct) => applyChange(createMoistureChange(moisturePct))}
+          label="Moisture of the selected loads"
+          hint="Clear removes their moisture."
+          initialMoisturePct={null}
+          onSave={(moisturePct) => applyChange(createMoistureChange(moisturePct))}
           onClose={closePicker}
         />
       )}

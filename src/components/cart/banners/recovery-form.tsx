@@ -25,8 +25,10 @@ const CAUSE_PHRASES: Record<InterruptionCause, string> = {
 };
 
 function buildQuestion({ cause, isPartial }: RecoveryPrompt, weight: string): string {
-  const finding = isPartial ? `At least ${weight} left the cart` : `The cart is ${weight} lighter than`;
-  return `${finding} ${CAUSE_PHRASES[cause]}. Add this unload?`;
+  const finding = isPartial
+    ? `At least ${weight} left the cart without being recorded`
+    : `The cart is ${weight} lighter than ${CAUSE_PHRASES[cause]}`;
+  return `${finding}. Add this unload?`;
 }
 
 export function RecoveryForm({ prompt, laterPromptCount }: { prompt: RecoveryPrompt; laterPromptCount: number }) {
@@ -81,7 +83,7 @@ export function RecoveryForm({ prompt, laterPromptCount }: { prompt: RecoveryPro
         error={fieldState.error?.message}
       />
       <Grid columnCount={2}>
-        <Button label="Don’t add" variant="secondary" onPress={dismissPrompt} />
+        <Button label="Don’t add" variant="bannerSecondary" onPress={dismissPrompt} />
         <Button
           label="Add unload"
           onPress={handleSubmit(({ weightLb }) => recorder.acceptRecoveryPrompt(prompt.id, weightLb))}
