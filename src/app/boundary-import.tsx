@@ -15,7 +15,7 @@ export default function BoundaryImportScreen() {
       <Screen title="Import boundaries" isNarrow>
         <ProLock
           icon="vector-polygon"
-          title="Boundary import comes with Pro"
+          title="Boundary import needs Pro"
           message="Add all your fields and their acres from one shapefile, KML or GeoJSON file."
         />
       </Screen>

@@ -19,7 +19,7 @@ describe('import', () => {
   test('is locked on the free plan', async () => {
     await renderApp({ initialUrl: '/lists/fields' });
     await pressButton('Import boundaries with Pro');
-    expect(screen.getByText('Boundary import comes with Pro')).toBeOnTheScreen();
+    expect(screen.getByText('Boundary import needs Pro')).toBeOnTheScreen();
   });
 
   test('previews each field with its acres', async () => {

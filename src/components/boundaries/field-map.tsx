@@ -81,7 +81,9 @@ export function FieldMap({ field, boundary }: { field: Field; boundary: MultiPol
 const useStyles = createStyles(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   map: {
+    alignSelf: 'center',
     width: '100%',
+    maxHeight: 360,
     aspectRatio: MAP_WIDTH / MAP_HEIGHT,
     borderRadius: radii.control,
     backgroundColor: colors.background,

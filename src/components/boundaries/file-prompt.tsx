@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyView } from '@/components/ui/empty-view';
@@ -22,11 +24,14 @@ export function FilePrompt({ errorMessage, isReading, onPickFile }: FilePromptPr
       footer={<Button label="Choose a file" icon="folder-open-outline" isBusy={isReading} onPress={onPickFile} />}
     >
       {errorMessage && <Banner tone="error" icon="alert-circle" title="Nothing was imported" message={errorMessage} />}
-      <EmptyView
-        icon="vector-polygon"
-        title="Bring in your field maps"
-        message="Get a boundary file from your farm software, agronomist or FSA office. You see every field before anything is saved."
-      />
+      {/* Keeps EmptyView from pushing the formats to the bottom of a tall screen. */}
+      <View>
+        <EmptyView
+          icon="vector-polygon"
+          title="Bring in your field maps"
+          message="Get a boundary file from your farm software, agronomist or FSA office. You see every field before anything is saved."
+        />
+      </View>
       <RowGroup>
         <ItemRow
           icon="folder-zip"

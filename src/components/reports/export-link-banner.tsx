@@ -40,7 +40,7 @@ export function ExportLinkBanner({ exportUrl }: { exportUrl: string }) {
             label="Share"
             accessibilityLabel="Share link"
             icon="export-variant"
-            variant="secondary"
+            variant="bannerSecondary"
             isCompact
             onPress={shareLink}
           />

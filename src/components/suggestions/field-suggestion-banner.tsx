@@ -34,7 +34,7 @@ export function FieldSuggestionBanner() {
             <Button
               label="No"
               accessibilityLabel={`Not ${field.name}`}
-              variant="secondary"
+              variant="bannerSecondary"
               onPress={() => dismissField(field.id)}
             />
             <Button

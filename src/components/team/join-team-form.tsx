@@ -49,9 +49,7 @@ export function JoinTeamForm() {
           />
         </RowGroup>
       )}
-      <Text variant="caption" isCentered>
-        Your own farm keeps its records. You see them again if you leave the team.
-      </Text>
+      <Text color="foregroundMuted">Your own farm keeps its records. You see them again if you leave the team.</Text>
     </Screen>
   );
 }

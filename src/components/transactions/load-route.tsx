@@ -20,7 +20,7 @@ export function LoadRoute({ children }: { children(load: Load): ReactNode }) {
           <NotFoundView
             icon="file-question-outline"
 
-            title="This load isn’t here"
+            title="Load not found"
             message="It may belong to another farm, or it has not reached this device yet."
           />
         )}

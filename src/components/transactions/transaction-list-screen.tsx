@@ -5,6 +5,7 @@ import { FloatingButton } from '@/components/ui/floating-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useCapabilities } from '@/hooks/use-capabilities';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { useDeleteLoads } from '@/hooks/use-load-actions';
 import { useTransactionFilter } from '@/hooks/use-transaction-filter';
 import { useTransactionSelection } from '@/hooks/use-transaction-selection';
@@ -16,6 +17,7 @@ import { TransactionList } from './transaction-list';
 
 export function TransactionListScreen() {
   const { canEdit } = useCapabilities();
+  const isWide = useIsWide();
   const { filter, periodLabel } = useTransactionFilter();
   const selection = useTransactionSelection(filter);
   const deleteLoads = useDeleteLoads();
@@ -47,7 +49,7 @@ export function TransactionListScreen() {
   };
 
   return (
-    <Screen {...(selectingProps ?? browsingProps)} subtitle={periodLabel} isScrollable={false}>
+    <Screen {...(selectingProps ?? browsingProps)} subtitle={periodLabel} isScrollable={false} isNarrow={isWide}>
       {!selectedIds && <TransactionFilterBar />}
       <TransactionList filter={filter} selection={selection} />
     </Screen>
