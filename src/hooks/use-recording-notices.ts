@@ -3,8 +3,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/runtime-context';
 import { useToast } from '@/context/toast-context';
-import { deleteLoads } from '@/db/repositories/transaction-bulk-edits';
-import type { Unload } from '@/recording/unload-record';
+import { deleteUnload, type Unload } from '@/recording/unload-record';
 
 import { useFarmMutation } from './use-farm-data';
 import { useCabWeightFormatter } from './use-recorder';
@@ -16,11 +15,12 @@ export function useRecordingNotices(): void {
   const { recorder, services } = useRuntime();
   const showToast = useToast();
   const formatCabWeight = useCabWeightFormatter();
-  const deleteLoad = useFarmMutation((scope, id: string) => deleteLoads(scope, [id]));
+  const deletion = useFarmMutation(deleteUnload);
   const failedCount = useStore(recorder.writeStatus, (status) => (status.hasFailed ? status.unsavedUnloads.length : 0));
 
-  const announceUnload = useEffectEvent(({ id, weightLb, isEstimated, context }: Unload) => {
-    const undoUnload = () => deleteLoad.mutate(id, { onSuccess: () => showToast({ message: 'Unload removed' }) });
+  const announceUnload = useEffectEvent((unload: Unload) => {
+    const { weightLb, isEstimated, context } = unload;
+    const undoUnload = () => deletion.mutate(unload, { onSuccess: () => showToast({ message: 'Unload removed' }) });
     const weight = `${isEstimated ? '≈ ' : ''}${formatCabWeight(weightLb, context.selection.cropId)}`;
     showToast({
       message: `Unload recorded: ${weight.replaceAll(' ', NO_BREAK_SPACE)}`,

@@ -29,8 +29,8 @@ export interface RecordingJournal {
   writeStatus: StoreApi<WriteStatus>;
   /** Applies changes to state and includes them in the next flush. */
   stageChanges(changes: Partial<RecordingState>): void;
-  /** Includes unload in the next flush. */
-  stageUnload(unload: Omit<Unload, 'id'>): void;
+  /** Includes unload in the next flush, by default under a new id. */
+  stageUnload(unload: Omit<Unload, 'id'>, id?: string): void;
   /** Starts to write what is staged. It never throws: a failure appears in writeStatus and is retried. */
   flush(): void;
   /** Calls listener for each committed unload. Returns a function that removes it. */
@@ -147,8 +147,8 @@ export async function openRecordingJournal({
       isDirty = true;
       state.setState(changes);
     },
-    stageUnload(values) {
-      const unload = { ...values, id: services.createId() };
+    stageUnload(values, id = services.createId()) {
+      const unload = { ...values, id };
       markUrgent();
       writeStatus.setState(({ unsavedUnloads }) => ({ unsavedUnloads: [...unsavedUnloads, unload] }));
       // The cart is no longer where a recovered unload happened.

@@ -141,7 +141,8 @@ export function createRecovery(journal: RecordingJournal, createId: () => string
       if (!prompt) return;
       dismissPrompt(promptId);
       const { context, timeMs } = prompt;
-      journal.stageUnload({ context, endedAtMs: timeMs, weightLb, isEstimated: true, measurement: null });
+      // A restored database can repeat an accepted prompt. Under promptId, its unload is still one record.
+      journal.stageUnload({ context, endedAtMs: timeMs, weightLb, isEstimated: true, measurement: null }, promptId);
     },
   };
 }

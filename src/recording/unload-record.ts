@@ -5,7 +5,7 @@ import type { FarmScope } from '@/db/farm-scope';
 import { getNextLoadNumber } from '@/db/repositories/carts';
 import { savePosition } from '@/db/repositories/late-positions';
 import { findRecord, insertRecord } from '@/db/repositories/records';
-import { restoreSelectedListItems } from '@/db/repositories/transaction-bulk-edits';
+import { deleteLoads, restoreSelectedListItems } from '@/db/repositories/transaction-bulk-edits';
 import type { Position } from '@/services/location';
 
 import type { LoadContext } from './recording-state';
@@ -51,6 +51,10 @@ export async function insertUnload(activeScope: FarmScope, unload: Unload): Prom
 /** Changes only the coordinates, so an edit made while the fix was pending is kept. */
 export async function attachPosition(activeScope: FarmScope, unload: Unload, position: Position): Promise<void> {
   await savePosition(await getLoadScope(activeScope, unload.context), { ...position, id: unload.id });
+}
+
+export async function deleteUnload(activeScope: FarmScope, unload: Unload): Promise<void> {
+  await deleteLoads(await getLoadScope(activeScope, unload.context), [unload.id]);
 }
 
 /**

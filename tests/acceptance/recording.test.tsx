@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { switchActiveFarm } from '@/db/repositories/farm-moves';
+import { countOtherFarmUnsyncedLoads } from '@/db/repositories/sync-outbox';
+
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { DEFAULT_POSITION } from '../../dev/services/fake-location';
+import { insertTruck } from '../support/records';
 import { advanceTime, chooseOption, enterText, openTab, pressButton } from '../support/screens/interactions';
 import { renderApp } from '../support/screens/render-app';
 import { renderConnectedCart } from '../support/screens/render-cart';
@@ -148,16 +152,16 @@ describe('a failed write', () => {
 });
 
 describe('a link that drops during an unload', () => {
-  async function interruptUnload() {
-    const app = await renderConnectedCart();
+  async function interruptUnload(options) {
+    const app = await renderConnectedCart(options);
     await advanceTime(app.scale.unload(28_000) / 2);
     await act(async () => app.scale.dropLink());
     await advanceTime(20_000);
     return app;
   }
 
-  async function showRecoveryPrompt() {
-    const app = await interruptUnload();
+  async function showRecoveryPrompt(options) {
+    const app = await interruptUnload(options);
     app.scale.restoreLink();
     await advanceTime(10_000);
     return app;
@@ -183,6 +187,16 @@ describe('a link that drops during an unload', () => {
 
     expect(await screen.findByText('≈ 27,500 lb')).toBeOnTheScreen();
     expect(screen.getByText(/≈ marks an estimate/)).toBeOnTheScreen();
+  });
+
+  test('Undo removes an unload that was added to the previous farm', async () => {
+    const seed = (scope) => insertTruck(scope, { id: 'red' });
+    const { runtime, write } = await showRecoveryPrompt({ seed, preferences: { currentTruckId: 'red' } });
+    await write((scope) => switchActiveFarm(scope, runtime.deviceId, 'team-farm', null));
+    await pressButton('Add unload');
+    await pressButton('Undo');
+
+    expect(await runtime.farmData.read(countOtherFarmUnsyncedLoads)).toBe(0);
   });
 
   test('refuses a weight of 0 and keeps the question', async () => {
