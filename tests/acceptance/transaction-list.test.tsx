@@ -155,6 +155,18 @@ describe('multi-select', () => {
     expect(await listLoads()).toMatchObject([{ fieldId: 'creek', cropId: 'crop-corn' }]);
   });
 
+  test.each([
+    ['truck', /Red semi/, { truckId: 'red' }],
+    ['destination', /Bin A/, { destinationId: 'bin' }],
+    ['crop', /Oats/, { cropId: 'crop-oats' }],
+  ])('changes the %s of every selected load', async (label, option, expectedValues) => {
+    const { listLoads } = await openList();
+    await selectAllLoads();
+    await pressButton(`Change ${label}`);
+    await chooseOption(option);
+    expect(await listLoads()).toMatchObject([expectedValues, expectedValues]);
+  });
+
   test('sets the moisture of one day', async () => {
     const { listLoads } = await openList();
     await pressButton('Select');
