@@ -36,27 +36,20 @@ beforeEach(async () => {
   });
   tablet.preferences.setState({ currentFieldId: 'field-1', currentTruckId: 'truck-1' });
   await tablet.sync.syncNow();
-  await tablet.stop();
 });
 
 afterEach(() => tablet.stop());
 
-/** Rendering discards every fake timer, so the tablet starts afterwards, without screens. */
 async function renderOwnerTeam() {
   const app = await renderApp({ ...signInAs(ownerEmail), initialUrl: '/team' });
-  tablet = await startAppRuntime(tabletServices);
   await advanceTime(2500);
   return app;
 }
 
-/** Restarts the tablet with its screens, and reconnects because rendering discards the scale's timer. */
+/** Restarts the tablet with its screens. */
 async function renderTablet(initialUrl) {
   await tablet.stop();
   const app = await renderApp({ services: tabletServices, initialUrl });
-  await act(async () => {
-    app.runtime.scale.disconnect();
-    app.runtime.scale.connect();
-  });
   await advanceTime(5000);
   return app;
 }
