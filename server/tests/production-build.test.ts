@@ -48,11 +48,14 @@ function postJson(url, body, headers) {
   });
 }
 
-async function waitForBlockedQuery() {
+/** Also returns when request settles, so that a request which never blocks cannot hang the test. */
+async function waitForBlockedQuery(request) {
+  let isSettled = false;
+  void Promise.allSettled([request]).then(() => (isSettled = true));
   const client = new Client(devServer.databaseUrl);
   await client.connect();
   const query = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  while ((await client.query(query)).rowCount === 0) await delay(10);
+  while (!isSettled && (await client.query(query)).rowCount === 0) await delay(10);
   await client.end();
 }
 
@@ -124,7 +127,7 @@ test('finishes a push in progress before it exits on SIGTERM', async () => {
       { farmId, records },
       { authorization: `Bearer ${owner.sessionToken}` },
     );
-    await waitForBlockedQuery();
+    await waitForBlockedQuery(push);
     const exit = instance.stop();
     await delay(200);
     return [push, exit];
