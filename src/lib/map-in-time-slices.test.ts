@@ -4,7 +4,7 @@ test('returns the results in order', async () => {
   expect(await mapInTimeSlices([1, 2, 3], (value) => value * 2)).toEqual([2, 4, 6]);
 });
 
-test('a waiting task runs once a time slice is used up', async () => {
+test('a queued task runs when a time slice expires', async () => {
   const steps = [];
   jest.spyOn(performance, 'now').mockImplementation(() => steps.length * 30);
   setTimeout(() => steps.push('reading'), 0);

@@ -22,7 +22,7 @@ export async function startAppRuntime(services: Services): Promise<AppRuntime> {
     return part.members;
   }
 
-  async function stop(): Promise<void> {
+  async function stopParts(): Promise<void> {
     for (const part of startedParts.splice(0)) await part.stop();
   }
 
@@ -32,10 +32,10 @@ export async function startAppRuntime(services: Services): Promise<AppRuntime> {
     const scale = registerPart(await startScaleRuntime(core));
     const recording = registerPart(await startRecordingRuntime({ ...core, ...scale }));
     const team = registerPart(await startTeamRuntime({ ...core, ...recording, ...account }));
-    return { ...core, ...account, ...scale, ...recording, ...team, stop };
+    return { ...core, ...account, ...scale, ...recording, ...team, stop: stopParts };
   } catch (error) {
     // A retry must not leave a second recorder running.
-    await stop();
+    await stopParts();
     throw error;
   }
 }

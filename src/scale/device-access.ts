@@ -37,7 +37,7 @@ export function createDeviceAccess({ scaleLink, location, systemSettings }: Scal
 
   // Serialized, so that a slow earlier read cannot overwrite a later one.
   const refreshMutex = new Mutex();
-  const refresh = () => refreshMutex.runExclusive(readStatus);
+  const refreshStatus = () => refreshMutex.runExclusive(readStatus);
 
   async function readStatus(): Promise<void> {
     try {
@@ -54,7 +54,7 @@ export function createDeviceAccess({ scaleLink, location, systemSettings }: Scal
 
   async function requestBluetooth(): Promise<void> {
     await scaleLink.requestPermission();
-    await refresh();
+    await refreshStatus();
   }
 
   async function requestLocation(): Promise<void> {
@@ -62,12 +62,12 @@ export function createDeviceAccess({ scaleLink, location, systemSettings }: Scal
     if (!isLocationEnabled) await systemSettings.openPage('location');
     else if (locationPermission === 'denied') await systemSettings.openPage('app');
     else await location.requestPermission();
-    await refresh();
+    await refreshStatus();
   }
 
   return {
     state,
-    refresh,
+    refresh: refreshStatus,
     requestBluetooth,
     requestLocation,
     openSettings: (page = 'app') => systemSettings.openPage(page),

@@ -60,7 +60,7 @@ test('disconnect ends the connection and makes no further attempt', async () => 
   expect(events.at(-1)).toMatchObject({ type: 'disconnected', isUserRequested: true });
 });
 
-test('connect leaves an open connection alone', async () => {
+test('connect does not replace an open connection', async () => {
   const { scale, scaleLink } = await startPairedDevice();
   const connect = jest.spyOn(scaleLink, 'connect');
   scale.connect();

@@ -91,12 +91,12 @@ describe('a field’s map', () => {
   const boundaryGeoJson = createBoundaryGeoJson(createSquare());
 
   function openField() {
-    async function seed(scope) {
+    async function seedFieldWithLoads(scope) {
       await insertField(scope, { id: 'north', boundaryGeoJson });
       await insertTransaction(scope, { fieldId: 'north', lat: 42.001, lon: -92.999 });
       await insertTransaction(scope, { fieldId: 'north', lat: 42.003, lon: -92.997 });
     }
-    return renderApp({ initialUrl: '/lists/fields/north', seed });
+    return renderApp({ initialUrl: '/lists/fields/north', seed: seedFieldWithLoads });
   }
 
   test('draws a dot for each unload', async () => {

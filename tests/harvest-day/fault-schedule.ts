@@ -13,7 +13,7 @@ const FAULT_TIMINGS = {
   pausedTimers: { intervalMinutes: [10, 30], durationMinutes: [2, 30] },
 } satisfies Record<string, { intervalMinutes: Range; durationMinutes: Range }>;
 
-export type FaultKind = keyof typeof FAULT_TIMINGS;
+type FaultKind = keyof typeof FAULT_TIMINGS;
 export const FAULT_KINDS = Object.keys(FAULT_TIMINGS) as FaultKind[];
 
 /** Times are milliseconds since the start of the simulation. */
@@ -22,7 +22,7 @@ export interface Interval {
   endMs: number;
 }
 
-export interface Fault extends Interval {
+interface Fault extends Interval {
   kind: FaultKind;
 }
 

@@ -34,7 +34,7 @@ export async function startProductionServer(
   });
   const exit = once(child, 'exit');
 
-  async function stop(): Promise<number | null> {
+  async function stopServer(): Promise<number | null> {
     child.kill('SIGTERM');
     await exit;
     return child.exitCode;
@@ -50,5 +50,5 @@ export async function startProductionServer(
   logLines.close();
   // A full pipe would block the server.
   child.stdout.resume();
-  return { url, pid: child.pid!, stop };
+  return { url, pid: child.pid!, stop: stopServer };
 }

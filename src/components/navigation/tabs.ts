@@ -2,7 +2,7 @@ import type { ClientType } from '@cartload/domain/plans';
 
 import type { IconName } from '@/components/ui/icon';
 
-export interface TabDefinition {
+interface TabDefinition {
   routeName: string;
   path: string;
   label: string;
