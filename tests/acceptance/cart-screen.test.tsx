@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 
 import { updateRecord } from '@/db/repositories/records';
 
-import { insertDestination, insertField, insertTruck } from '../support/records';
+import { insertDestination, insertField, insertTransaction, insertTruck } from '../support/records';
 import { advanceTime, chooseOption, enterText, pressButton } from '../support/screens/interactions';
 import { renderApp } from '../support/screens/render-app';
 import { renderConnectedCart } from '../support/screens/render-cart';
@@ -138,6 +138,13 @@ describe('after six unloads', () => {
   });
 });
 
+test('an unload of an earlier day shows its date', async () => {
+  await renderApp({
+    seed: (scope) => insertTransaction(scope, { recordedAt: new Date(2025, 9, 13, 21, 17).toISOString() }),
+  });
+  expect(await screen.findByText('Oct 13, 2025, 9:17 PM')).toBeOnTheScreen();
+});
+
 describe('a typed moisture', () => {
   async function typeMoisture(text) {
     const app = await renderConnectedCart();
@@ -165,6 +172,12 @@ describe('a typed moisture', () => {
     await typeMoisture('172');
     await pressButton('Save');
     expect(screen.getByText('Enter a moisture from 5 to 40%.')).toBeOnTheScreen();
+  });
+
+  test('is refused when empty', async () => {
+    await typeMoisture('');
+    await pressButton('Save');
+    expect(screen.getByText('Enter a moisture, or press Clear.')).toBeOnTheScreen();
   });
 
   test('is not discarded without a question', async () => {

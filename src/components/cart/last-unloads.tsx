@@ -10,9 +10,11 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { layout, spacing } from '@/constants/theme';
 import { useLastUnloads } from '@/hooks/use-cart-activity';
+import { useToday } from '@/hooks/use-today';
 
 export function LastUnloads({ cartId }: { cartId: string | null }) {
   const query = useLastUnloads(cartId);
+  const today = useToday();
   const seeAllButton = (
     <Button
       label="See all"
@@ -38,7 +40,7 @@ export function LastUnloads({ cartId }: { cartId: string | null }) {
                 />
               )}
               {unloads.map((unload) => (
-                <TransactionRow key={unload.id} transaction={unload} />
+                <TransactionRow key={unload.id} transaction={unload} showsDay={new Date(unload.recordedAt) < today} />
               ))}
             </RowGroup>
             {unloads.some((unload) => unload.isEstimated) && (

@@ -44,16 +44,18 @@ export function SeasonCard({ fieldTotals, dayTotals }: SeasonCardProps) {
           {joinCaption(formatCount(fieldTotals.loadCount, 'load'), total.hint)}
         </Text>
       </View>
-      {figures.map(({ label, value }) => (
-        <View key={label} style={[styles.figure, { backgroundColor: colors.heroInset }]}>
-          <Text variant="caption" color="onHeroMuted">
-            {label}
-          </Text>
-          <Text variant="figure" color="onHero">
-            {value}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.figures}>
+        {figures.map(({ label, value }) => (
+          <View key={label} style={[styles.figure, { backgroundColor: colors.heroInset }]}>
+            <Text variant="caption" color="onHeroMuted">
+              {label}
+            </Text>
+            <Text variant="figure" color="onHero">
+              {value}
+            </Text>
+          </View>
+        ))}
+      </View>
     </HeroCard>
   );
 }
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: spacing.xl },
   // The figures grow noticeably only once they wrap to a line of their own.
   total: { flexGrow: 100, flexShrink: 1 },
+  figures: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   figure: { flexGrow: 1, minWidth: 128, gap: 2, padding: spacing.lg, borderRadius: radii.card },
 });

@@ -43,6 +43,7 @@
 .table th {
   position: sticky;
   top: 0;
+  z-index: 1;
   background: var(--color-surface-muted);
   color: var(--color-foreground-muted);
   font: 13px/18px Inter_600SemiBold;
@@ -71,6 +72,7 @@
 }
 
 .row {
+  background: var(--color-surface);
   cursor: pointer;
 }
 
@@ -103,6 +105,19 @@
 @media (width < 1600px) {
   .table [data-kind='detail'] {
     display: none;
+  }
+}
+
+/* The table scrolls sideways in such a window, and the weight stays in view. */
+@media (width < 1240px) {
+  .table [data-kind='weight'] {
+    position: sticky;
+    right: 0;
+    border-left: 1px solid var(--color-border);
+  }
+
+  .row [data-kind='weight'] {
+    background: inherit;
   }
 }
 
