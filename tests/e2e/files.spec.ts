@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import { collectErrors, getButton, signInDesktop } from './support/actions';
+import { collectErrors, getButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { signInDesktop } from './support/google';
+import { openRoute } from './support/routes';
 
 const FIELD_KML = `<kml><Placemark><name>River 40</name><Polygon><outerBoundaryIs><LinearRing>
   <coordinates>-95,41 -94.995,41 -94.995,41.004 -95,41.004 -95,41</coordinates>
@@ -33,8 +35,8 @@ test('a load ticket prints under the Content Security Policy', async ({ page, fa
   expect(errors).toEqual([]);
 });
 
-test('a boundary file opens from the file chooser', async ({ page, farm }) => {
-  await signInDesktop(page, farm.email, '/boundary-import');
+test('a boundary file opens from the file chooser', async ({ sharedDesktop: page }) => {
+  await openRoute(page, '/boundary-import');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Choose a file').click()]);
   await chooser.setFiles({ name: 'fields.kml', mimeType: 'application/xml', buffer: Buffer.from(FIELD_KML) });
   await expect(getButton(page, 'Import 1 field')).toBeEnabled();

@@ -1,15 +1,8 @@
 import { createRouteCaller, signInClient } from '../../dev/server/injected-client';
 import { editRecord } from '../support/server-records';
-import {
-  getButton,
-  getHeading,
-  getTableRows,
-  getVisibleText,
-  openSidebarPage,
-  signInDesktop,
-  waitForBackup,
-} from './support/actions';
+import { getButton, getHeading, getTableRows, getVisibleText, openSidebarPage, waitForBackup } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { signInDesktop } from './support/google';
 
 test.use({ licenseCount: 0 });
 

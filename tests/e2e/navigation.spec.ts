@@ -4,24 +4,19 @@ import { formatWeight } from '@/lib/format-number';
 
 import { pushAllRecords } from '../../dev/server/injected-client';
 import { buildField, buildTransaction } from '../support/server-records';
-import {
-  collectErrors,
-  getButton,
-  getHeading,
-  getVisibleText,
-  openSidebarPage,
-  signInDesktop,
-} from './support/actions';
+import { collectErrors, getButton, getHeading, getVisibleText, openSidebarPage } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { signInDesktop } from './support/google';
+import { openRoute } from './support/routes';
 
 const PAGE_NAMES = ['Transactions', 'Totals', 'Fields', 'Reports', 'Transactions', 'Team', 'Settings', 'Overview'];
 
 test.use({ licenseCount: 3 });
 
-test('the site opens on an Overview of the season', async ({ desktop, farm }) => {
-  const cornLb = sumBy(farm.transactions, (load) => (load.cropId === 'crop-corn' ? load.weightLb : 0));
-  await expect(getVisibleText(desktop, formatWeight(cornLb, 'lb'))).toBeVisible();
-  await expect(desktop.getByRole('heading', { level: 2 })).toHaveText([
+test('the root path shows an Overview of the season', async ({ sharedDesktop: page, sharedFarm }) => {
+  const cornLb = sumBy(sharedFarm.transactions, (load) => (load.cropId === 'crop-corn' ? load.weightLb : 0));
+  await expect(getVisibleText(page, formatWeight(cornLb, 'lb'))).toBeVisible();
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     'Live carts',
     'Harvest per day',
     'Latest loads',
@@ -29,11 +24,11 @@ test('the site opens on an Overview of the season', async ({ desktop, farm }) =>
   ]);
 });
 
-test('each page names the browser tab and logs no error', async ({ desktop }) => {
-  const errors = collectErrors(desktop);
+test('each page names the browser tab and logs no error', async ({ sharedDesktop: page }) => {
+  const errors = collectErrors(page);
   for (const name of PAGE_NAMES) {
-    await openSidebarPage(desktop, name);
-    await expect(desktop).toHaveTitle(`${name} · Cartload`);
+    await openSidebarPage(page, name);
+    await expect(page).toHaveTitle(`${name} · Cartload`);
   }
   expect(errors).toEqual([]);
 });
@@ -68,24 +63,24 @@ test('the first Tab stop skips the sidebar', async ({ desktop }) => {
   await expect(getButton(desktop, /^Season/)).toBeFocused();
 });
 
-test('a sidebar link shows hover and keyboard focus', async ({ desktop }) => {
-  const link = desktop.getByRole('link', { name: 'Transactions' });
+test('a sidebar link shows hover and keyboard focus', async ({ sharedDesktop: page }) => {
+  const link = page.getByRole('link', { name: 'Transactions' });
   await link.hover();
   await expect(link).not.toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
-  await desktop.getByRole('link', { name: 'Overview' }).press('Tab');
+  await page.getByRole('link', { name: 'Overview' }).press('Tab');
   await expect(link).toHaveCSS('outline-style', 'solid');
 });
 
-test('Space chooses an option of a segmented control', async ({ page, farm }) => {
-  await signInDesktop(page, farm.email, '/totals');
+test('Space chooses an option of a segmented control', async ({ sharedDesktop: page }) => {
+  await openRoute(page, '/totals');
   await page.getByRole('radio', { name: 'Trucks' }).press('Space');
   await expect(page).toHaveURL('/totals?tab=trucks');
 });
 
-test('the scale’s screens point to the phone app', async ({ desktop }) => {
+test('the scale’s screens point to the phone app', async ({ sharedDesktop: page }) => {
   for (const path of ['/scale', '/scale/details', '/calibration']) {
-    await desktop.goto(path);
-    await expect(getHeading(desktop, 'This is in the phone app')).toBeVisible();
+    await openRoute(page, path);
+    await expect(getHeading(page, 'This is in the phone app')).toBeVisible();
   }
 });
 
@@ -98,4 +93,24 @@ test('a list that loses a row while it is covered is current after Back', async 
   await getButton(page.getByRole('dialog'), /^Delete/).click();
   await expect(getButton(page, /^West Quarter/)).toBeVisible();
   await expect(getButton(page, /^Unused 40/)).toBeHidden();
+});
+
+test.describe('leaving a half-filled form through the sidebar', () => {
+  test.beforeEach(async ({ page, farm }) => {
+    await signInDesktop(page, farm.email, '/lists/trucks/new');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Blue semi');
+    await page.getByRole('link', { name: 'Totals' }).click();
+  });
+
+  test('keeps the text after "Keep editing"', async ({ page }) => {
+    await getButton(page, 'Keep editing').click();
+    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Blue semi');
+    await expect(page).toHaveURL('/lists/trucks/new');
+  });
+
+  test('unmounts the form after "Discard"', async ({ page }) => {
+    await getButton(page, 'Discard').click();
+    await expect(getHeading(page, 'Totals')).toBeVisible();
+    await expect(page.getByRole('textbox', { name: 'Name', includeHidden: true })).toHaveCount(0);
+  });
 });

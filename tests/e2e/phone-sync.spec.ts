@@ -1,6 +1,7 @@
-import { correctFirstLoad, getVisibleText, signInDesktop, waitForBackup } from './support/actions';
+import { correctFirstLoad, getVisibleText, waitForBackup } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { reconnectPhone, unloadCart } from './support/phone';
+import { signInDesktop } from './support/google';
+import { pairScale, reconnectPhone, unloadCart } from './support/phone';
 
 const SYNC_INTERVAL_MS = 30_000;
 
@@ -11,6 +12,7 @@ test('an unload recorded on the phone appears on the desktop without a reload', 
   await signInDesktop(page, farm.email);
   await expect(getVisibleText(page, 'No loads this season')).toBeVisible();
 
+  await pairScale(phone);
   await unloadCart(phone, 28_000);
   await expect(phone.getByRole('button', { name: /No field.*28,000 lb/ })).toBeVisible();
   await waitForBackup(phone);

@@ -6,10 +6,10 @@ import {
   getHeading,
   getTableRows,
   getVisibleText,
-  signInDesktop,
   waitForBackup,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { signInDesktop } from './support/google';
 
 async function makeUnsentEdit(page: Page): Promise<void> {
   await page.route('/sync/push', (route) => route.abort());

@@ -1,11 +1,18 @@
+import type { Page } from '@playwright/test';
 import { delay } from 'es-toolkit';
 
-import { collectErrors, getButton, getHeading, getVisibleText, signInDesktop, waitForBackup } from './support/actions';
+import { collectErrors, getButton, getHeading, getVisibleText, waitForBackup } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { GOOGLE_URL_PATTERN, routeGoogleRedirect } from './support/google';
+import { GOOGLE_URL_PATTERN, routeGoogleRedirect, signInDesktop } from './support/google';
 import { GOOGLE_CLIENT_ID } from './support/web-exports';
 
 const SLOW_RESPONSE_MS = 1500;
+
+async function signInThroughGoogle(page: Page, email: string, path = '/'): Promise<void> {
+  await routeGoogleRedirect(page, email);
+  await page.goto(path);
+  await getButton(page, 'Continue with Google').click();
+}
 
 test('the sign-in page loads under its Content Security Policy with no console error', async ({ page }) => {
   const errors = collectErrors(page);
@@ -23,7 +30,7 @@ test('the desktop site cannot be used without an account', async ({ page }) => {
 
 test('sign-in asks Google for an ID token with a state and a nonce', async ({ page, farm, server }) => {
   const request = page.waitForRequest(GOOGLE_URL_PATTERN);
-  await signInDesktop(page, farm.email);
+  await signInThroughGoogle(page, farm.email);
   expect(Object.fromEntries(new URL((await request).url()).searchParams)).toMatchObject({
     client_id: GOOGLE_CLIENT_ID,
     redirect_uri: `${server.url}/`,
@@ -34,7 +41,7 @@ test('sign-in asks Google for an ID token with a state and a nonce', async ({ pa
 });
 
 test('sign-in returns to the opened link, without the token in the address', async ({ page, farm }) => {
-  await signInDesktop(page, farm.email, '/totals?tab=trucks');
+  await signInThroughGoogle(page, farm.email, '/totals?tab=trucks');
   await expect(page.getByRole('radio', { name: 'Trucks' })).toBeChecked();
   await expect(page).toHaveURL('/totals?tab=trucks');
 });

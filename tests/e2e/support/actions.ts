@@ -1,7 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { routeGoogleRedirect } from './google';
-
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -13,12 +11,6 @@ export function getHeading(page: Page, name: string | RegExp): Locator {
 /** Covered screens stay in the document, so this ignores hidden matches. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true }).first();
-}
-
-export async function signInDesktop(page: Page, email: string, path = '/'): Promise<void> {
-  await routeGoogleRedirect(page, email);
-  await page.goto(path);
-  await getButton(page, 'Continue with Google').click();
 }
 
 export async function waitForBackup(page: Page): Promise<void> {

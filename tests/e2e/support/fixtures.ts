@@ -4,10 +4,11 @@ import Fastify from 'fastify';
 
 import { registerSite } from '../../../server/src/http/site';
 import { startPostgresServer, type TestServer } from '../../support/server';
-import { signInDesktop, waitForBackup } from './actions';
+import { waitForBackup } from './actions';
 import { createFarm, type FarmOptions, type TestFarm } from './farm';
-import { identityVerifier } from './google';
+import { identityVerifier, signInDesktop } from './google';
 import { signInPhone } from './phone';
+import { openRoute } from './routes';
 import { DESKTOP_SITE_DIRECTORY, PHONE_APP_DIRECTORY } from './web-exports';
 
 export { expect } from '@playwright/test';
@@ -18,11 +19,15 @@ interface TestFixtures extends FarmOptions {
   desktop: Page;
   /** The phone app, signed in to farm. */
   phone: Page;
+  /** The desktop site on Overview, signed in to sharedFarm. Only for a test that changes no record or preference. */
+  sharedDesktop: Page;
 }
 
 interface WorkerFixtures {
   server: TestServer;
   phoneAppUrl: string;
+  sharedFarm: TestFarm;
+  sharedPage: Page;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -47,6 +52,28 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     },
     { scope: 'worker' },
   ],
+
+  sharedFarm: [
+    async ({ server }, provide) => provide(await createFarm(server.app, { licenseCount: 3, transactionCount: 200 })),
+    { scope: 'worker' },
+  ],
+
+  sharedPage: [
+    async ({ browser, server, sharedFarm }, provide, { project }) => {
+      const { viewport, locale, timezoneId, contextOptions } = project.use;
+      const page = await browser.newPage({ ...contextOptions, viewport, locale, timezoneId, baseURL: server.url });
+      await signInDesktop(page, sharedFarm.email);
+      await waitForBackup(page);
+      await provide(page);
+      await page.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async sharedDesktop({ sharedPage }, provide) {
+    await openRoute(sharedPage, '/');
+    await provide(sharedPage);
+  },
 
   baseURL: ({ server }, provide) => provide(server.url),
 

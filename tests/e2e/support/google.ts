@@ -34,3 +34,13 @@ export async function routeGoogleRedirect(page: Page, email: string, overrides: 
     return route.fulfill({ status: 302, headers: { location: `${query.get('redirect_uri')}#${fragment}` } });
   });
 }
+
+/** Opens the site as Google's redirect does after email has signed in from path, without loading the sign-in page. */
+export async function signInDesktop(page: Page, email: string, path = '/'): Promise<void> {
+  const request = { state: 'state', nonce: 'nonce', returnUrl: path };
+  await page.addInitScript((requestJson) => {
+    if (location.hash.includes('id_token')) sessionStorage.setItem('cartload.signInRequest', requestJson);
+  }, JSON.stringify(request));
+  const idToken = new UnsecuredJWT({ email, nonce: request.nonce }).encode();
+  await page.goto(`/#${new URLSearchParams({ state: request.state, id_token: idToken })}`);
+}

@@ -23,14 +23,18 @@ export async function signInPhone(page: Page, serverUrl: string, email: string):
   await waitForBackup(page);
 }
 
-/** Pairs the stand-in scale under a full cart, and starts unloading weightLb. */
-export async function unloadCart(page: Page, weightLb: number): Promise<void> {
+/** Pairs the stand-in scale under a full cart. */
+export async function pairScale(page: Page): Promise<void> {
   await page.evaluate((fullLb) => cartloadDev.standIns.scaleLink.setWeight(fullLb), FULL_CART_LB);
   await page.evaluate(({ id, name }) => {
     const { scale } = cartloadDev.launcher.state.getState().runtime;
     return scale.pair({ scaleDeviceId: id, scaleName: name, role: 'record', indicatorUnit: 'lb' });
   }, MANUAL_SCALE);
   await expect(getVisibleText(page, /^Stable$/)).toBeVisible();
+}
+
+/** Starts unloading weightLb from the full cart. */
+export async function unloadCart(page: Page, weightLb: number): Promise<void> {
   await page.evaluate((remainingLb) => cartloadDev.standIns.scaleLink.setWeight(remainingLb), FULL_CART_LB - weightLb);
 }
 

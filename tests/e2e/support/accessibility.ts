@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+import axeCore, { type RunOptions } from 'axe-core';
+
+declare const axe: typeof axeCore;
+
+/** The theme changes only colors, so the dark pass skips every other rule. */
+const RUN_OPTIONS_BY_SCHEME: Record<'light' | 'dark', RunOptions> = {
+  light: {},
+  dark: { runOnly: ['color-contrast'] },
+};
+
+/** Must follow each page load. */
+export async function injectAxe(page: Page): Promise<void> {
+  await page.evaluate(axeCore.source);
+}
+
+/** Describes each serious or critical axe violation of the current screen, in the light and the dark theme. */
+export async function listViolations(page: Page): Promise<string[]> {
+  const descriptions: string[] = [];
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForFunction((scheme) => document.documentElement.style.colorScheme === scheme, colorScheme);
+    const violations = await page.evaluate(
+      async (options) => (await axe.run({ ...options, resultTypes: ['violations'] })).violations,
+      RUN_OPTIONS_BY_SCHEME[colorScheme],
+    );
+    for (const { id, impact, nodes } of violations) {
+      if (impact !== 'serious' && impact !== 'critical') continue;
+      descriptions.push(...nodes.map((node) => `${id} (${colorScheme}): ${node.html} ${node.failureSummary}`));
+    }
+  }
+  return descriptions;
+}
