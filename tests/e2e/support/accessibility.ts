@@ -17,11 +17,13 @@ export async function injectAxe(page: Page): Promise<void> {
 /** Describes each serious or critical axe violation of the current screen, in the light and the dark theme. */
 export async function listViolations(page: Page): Promise<string[]> {
   const descriptions: string[] = [];
-  for (const colorScheme of ['light', 'dark'] as const) {
+  // Starting with the current theme saves one render of every mounted screen.
+  const isDark = await page.evaluate(() => document.documentElement.style.colorScheme === 'dark');
+  for (const colorScheme of isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const)) {
     await page.emulateMedia({ colorScheme });
     await page.waitForFunction((scheme) => document.documentElement.style.colorScheme === scheme, colorScheme);
     const violations = await page.evaluate(
-      async (options) => (await axe.run({ ...options, resultTypes: ['violations'] })).violations,
+      async (options) => (await axe.run({ ...options, resultTypes: ['violations'], selectors: false })).violations,
       RUN_OPTIONS_BY_SCHEME[colorScheme],
     );
     for (const { id, impact, nodes } of violations) {
