@@ -37,15 +37,17 @@ function matchRange(scope: FarmScope, range: TimeRange) {
 }
 
 export async function listLoadSums(scope: FarmScope, listName: ListName, range: TimeRange): Promise<LoadSum[]> {
+  // Crops need no index of their own, because each list's index is also ordered by crop.
+  const indexColumnName = snakeCase(LIST_ID_KEYS[listName === 'crops' ? 'trucks' : listName]);
   // The subquery groups in index order, so only its result is sorted for the outer GROUP BY.
   const rows = await scope.db.values<[...AttributeColumns, number, number]>(sql`
     SELECT item_id, crop_id, sum(weight_lb * moisture_pct) / sum(weight_lb), sum(weight_lb), sum(record_count)
     FROM (
       SELECT ${getItemColumn(listName)} AS item_id, crop_id, moisture_pct,
         sum(weight_lb) AS weight_lb, count(*) AS record_count
-      FROM transactions INDEXED BY transactions_by_selection
+      FROM transactions INDEXED BY ${sql.identifier(`transactions_by_${indexColumnName}`)}
       WHERE ${matchRange(scope, range)}
-      GROUP BY destination_id, crop_id, field_id, truck_id, moisture_pct
+      GROUP BY ${sql.identifier(indexColumnName)}, crop_id, moisture_pct
     )
     LEFT JOIN crops ON crops.farm_id = ${scope.farmId} AND crops.id = crop_id
     GROUP BY item_id, crop_id, moisture_pct > crops.standard_moisture_pct`);

@@ -51,7 +51,7 @@ async function createSortKey(scope: FarmScope, column: TableSort['column']): Pro
     case 'load':
       return { value: transactions.loadNumber };
     case 'moisture':
-      return { value: transactions.moisturePct, source: sql`INDEXED BY transactions_by_selection` };
+      return { value: transactions.moisturePct };
     case 'weight':
       return { value: transactions.weightLb };
     case 'bushels':
