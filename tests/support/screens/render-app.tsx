@@ -46,6 +46,7 @@ export async function renderApp({
   seed = async (_scope) => undefined,
   preferences = {},
   prepareRuntime = continueWithoutAccount,
+  overlay = null,
 } = {}) {
   await closeApp();
   const launcher = createLauncher(services);
@@ -65,6 +66,7 @@ export async function renderApp({
     <AppShell launcher={launcher}>
       <ExpoRoot context={routes} location={initialUrl} />
       <PathnameObserver />
+      {overlay}
     </AppShell>,
   );
   await advanceTime(0);
