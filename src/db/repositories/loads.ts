@@ -6,7 +6,7 @@ import { pick, sumBy } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
 import { transactions } from '../schema';
-import { findRecord, getRecord, insertRecord, updateRecord } from './records';
+import { findRecord, getRecord, insertRecord, updateRecord, type StoredRecord } from './records';
 import { restoreLoads, restoreSelectedListItems } from './transaction-bulk-edits';
 
 /** The properties that the user can edit. */
@@ -38,14 +38,19 @@ export function getSelection(transaction: Selection): Selection {
   return pick(transaction, Object.values(LIST_ID_KEYS));
 }
 
+/** Returns the parts split off the load, deleted parts included. */
+export function listLoadParts(scope: FarmScope, loadId: string): Promise<StoredRecord<'transactions'>[]> {
+  return scope.db
+    .select()
+    .from(transactions)
+    .where(and(eq(transactions.farmId, scope.farmId), eq(transactions.parentTransactionId, loadId)));
+}
+
 async function getLoad(scope: FarmScope, transaction: Transaction): Promise<Load> {
   const loadId = getLoadId(transaction);
   // During a sync, a part can arrive before its original.
   const original = await findRecord(scope, 'transactions', loadId);
-  const parts = await scope.db
-    .select()
-    .from(transactions)
-    .where(and(eq(transactions.farmId, scope.farmId), eq(transactions.parentTransactionId, loadId)));
+  const parts = await listLoadParts(scope, loadId);
   const records = (original ? [original, ...parts] : parts).filter((record) => !record.deleted);
   return { transaction, original: original ?? transaction, records };
 }

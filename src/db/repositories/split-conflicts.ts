@@ -1,11 +1,11 @@
 // Conflicts are resolved per record, so a load can get its original from one device and its parts from another. The
 // original then decides the load's total, its time and whether it is deleted. Every device computes the same repair.
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
-import { transactions } from '../schema';
 import { amendTransaction } from './amend-transaction';
+import { listLoadParts } from './loads';
 import { getRecord } from './records';
 
 /** Sums of converted kilograms or bushels differ by a rounding error. */
@@ -35,10 +35,7 @@ export async function listConflictingLoadIds({ db, farmId }: FarmScope): Promise
 /** Makes the load's records add up to the total of its original. Parts that leave it no remainder are merged into it. */
 export async function repairLoad(scope: FarmScope, loadId: string): Promise<void> {
   const original = await getRecord(scope, 'transactions', loadId);
-  const parts = await scope.db
-    .select()
-    .from(transactions)
-    .where(and(eq(transactions.farmId, scope.farmId), eq(transactions.parentTransactionId, loadId)));
+  const parts = await listLoadParts(scope, loadId);
   const totalWeightLb = original.weightLb + (original.partsWeightLb ?? 0);
   const partsWeightLb = sumBy(parts, (part) => part.weightLb);
 
