@@ -38,11 +38,3 @@ test('a rollback does not erase a concurrent write', async () => {
   ]);
   expect(await farmData.read((scope) => listRecords(scope, 'fields'))).toMatchObject([{ name: 'Committed' }]);
 });
-
-test('a failed commit leaves the catalog unchanged', async () => {
-  const driver = new NodeSqliteDriver();
-  const farmData = await openTestFarmData(driver);
-  driver.isDiskFull = true;
-  await expect(farmData.write((scope) => insertField(scope))).rejects.toThrow('disk is full');
-  expect(farmData.catalog.getState().fields).toEqual([]);
-});

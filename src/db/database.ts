@@ -20,8 +20,11 @@ export interface Connection {
  */
 export interface Database {
   read<Result>(query: (connection: Connection) => Promise<Result>): Promise<Result>;
-  /** Runs mutation in a transaction, which rolls back when mutation throws. */
-  write<Result>(mutation: (connection: Connection) => Promise<Result>): Promise<Result>;
+  /** Runs mutation in a transaction, which rolls back when mutation throws. onCommit runs while the lock is held. */
+  write<Result>(
+    mutation: (connection: Connection) => Promise<Result>,
+    onCommit?: (result: Result) => void,
+  ): Promise<Result>;
 }
 
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
@@ -39,7 +42,12 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
 
   return {
     read: (query) => mutex.runExclusive(() => query(connection)),
-    write: (mutation) => mutex.runExclusive(() => runTransaction(driver, () => mutation(connection))),
+    write: (mutation, onCommit) =>
+      mutex.runExclusive(async () => {
+        const result = await runTransaction(driver, () => mutation(connection));
+        onCommit?.(result);
+        return result;
+      }),
   };
 }
 

@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { EventEmitter } from 'eventemitter3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -6,6 +5,7 @@ import type { Connection, Database } from './database';
 import type { FarmScope } from './farm-scope';
 import { activateFarm, getActiveFarmId } from './repositories/active-farm';
 import { loadCatalog, type Catalog } from './repositories/catalog';
+import { refreshCatalog, trackCatalogChanges } from './repositories/catalog-changes';
 
 /** `local` is an edit on this device, which needs a push. `sync` is a write by the sync engine. */
 export type ChangeSource = 'local' | 'sync';
@@ -22,30 +22,32 @@ export interface FarmData {
 }
 
 export async function openFarmData(database: Database, createId: () => string): Promise<FarmData> {
-  // The farm id is read under the lock, so a write that was queued during a farm switch goes to the new farm.
-  async function createScope(connection: Connection): Promise<FarmScope> {
-    return { ...connection, farmId: await getActiveFarmId(connection), createId };
-  }
-
   const initialCatalog = await database.write(async (connection) => {
-    const scope = await createScope(connection);
-    await activateFarm(connection, scope.farmId);
-    return loadCatalog(scope);
+    const farmId = await getActiveFarmId(connection);
+    await activateFarm(connection, farmId);
+    await trackCatalogChanges(connection);
+    return loadCatalog({ ...connection, farmId, createId });
   });
   const catalog = createStore(() => initialCatalog);
   const events = new EventEmitter<{ change: [ChangeSource] }>();
 
+  // catalog is read and replaced under the lock, so a write that was queued during a farm switch goes to the new farm.
+  function createScope(connection: Connection): FarmScope {
+    return { ...connection, farmId: catalog.getState().farm.id, createId };
+  }
+
   return {
     catalog,
-    read: (query) => database.read(async (connection) => query(await createScope(connection))),
+    read: (query) => database.read((connection) => query(createScope(connection))),
 
     async write(mutation, source = 'local') {
-      const { result, nextCatalog } = await database.write(async (connection) => ({
-        result: await mutation(await createScope(connection)),
-        // A new scope, because mutation may have activated another farm.
-        nextCatalog: await loadCatalog(await createScope(connection)),
-      }));
-      if (!isEqual(nextCatalog, catalog.getState())) catalog.setState(nextCatalog, true);
+      const { result } = await database.write(
+        async (connection) => {
+          const scope = createScope(connection);
+          return { result: await mutation(scope), nextCatalog: await refreshCatalog(scope, catalog.getState()) };
+        },
+        ({ nextCatalog }) => catalog.setState(nextCatalog, true),
+      );
       events.emit('change', source);
       return result;
     },

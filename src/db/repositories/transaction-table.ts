@@ -2,12 +2,13 @@
 // sort for every page, and a cursor could not follow a dragged scroll bar.
 import { LIST_ID_KEYS, LIST_NAMES, type ListName } from '@cartload/domain/entities/lists';
 import type { Transaction } from '@cartload/domain/entities/transaction';
+import { compareByName } from '@cartload/domain/name-order';
 import { and, count, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
-import { crops, transactions } from '../schema';
-import { loadCatalog } from './catalog';
+import { crops, ENTITY_TABLES, transactions } from '../schema';
+import { matchLiveRecords } from './records';
 import { LISTED_KEYS, matchTransactionFilter, type TransactionFilter } from './transaction-list';
 
 export const SORT_COLUMNS = ['time', 'load', ...LIST_NAMES, 'moisture', 'weight'] as const;
@@ -33,7 +34,12 @@ interface SortKey {
 
 /** Ranks the items as the catalog does, because SQLite would put "Bin 10" before "Bin 2". */
 async function createNameSortKey(scope: FarmScope, listName: ListName): Promise<SortKey> {
-  const sortedIds = (await loadCatalog(scope))[listName].map((item) => item.id);
+  const table = ENTITY_TABLES[listName];
+  const items = await scope.db
+    .select({ id: table.id, name: table.name })
+    .from(table)
+    .where(matchLiveRecords(scope, table));
+  const sortedIds = items.sort(compareByName).map((item) => item.id);
   // MATERIALIZED and the cast let SQLite index the ranks.
   const ranks = sql`WITH ranks AS MATERIALIZED (
     SELECT CAST(value AS TEXT) AS item_id, key AS item_rank FROM json_each(${JSON.stringify(sortedIds)})
