@@ -5,11 +5,15 @@ import { API_ROUTES, type RouteName, type RouteRequest, type RouteResponse } fro
 import type { AccountServices } from '@/services/account-services';
 
 import { ApiError } from './api-error';
-import { encodeBody } from './request-body';
+import { encodeBody, type EncodedBody } from './request-body';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-export type ApiRequest<Name extends RouteName> = RouteRequest<Name> & { signal?: AbortSignal };
+export type ApiRequest<Name extends RouteName> = RouteRequest<Name> & {
+  signal?: AbortSignal;
+  /** The result of encodeBody for body, from a caller that compresses it ahead of the request. */
+  encodedBody?: EncodedBody;
+};
 
 export interface HttpClient {
   /** Sends one request. Every failure is an ApiError. */
@@ -29,7 +33,7 @@ export function createHttpClient(services: Pick<AccountServices, 'apiUrl' | 'fet
     async sendRequest<Name extends RouteName>(routeName: Name, request: ApiRequest<Name>, sessionToken?: string) {
       const { method, path, response: responseSchema } = API_ROUTES[routeName];
       const parts = request as RequestParts;
-      const body = parts.body && encodeBody(parts.body);
+      const body = request.encodedBody ?? (parts.body && encodeBody(JSON.stringify(parts.body)));
       const headers = { ...body?.headers, ...(sessionToken && { authorization: `Bearer ${sessionToken}` }) };
 
       const controller = new AbortController();

@@ -14,11 +14,12 @@ import {
 import type { SyncState } from '@/db/schema';
 
 import { requireAccount, type CycleContext } from './cycle-context';
-import { cacheEncodedBody } from './request-body';
+import { encodeBody, type EncodedBody } from './request-body';
 
 interface PushBatch {
   records: EntityRecord[];
   body: PushRequest;
+  encodedBody: EncodedBody;
 }
 
 /** True when there are pending records, and the server may accept some of them. */
@@ -40,10 +41,11 @@ export async function pushPendingRecords(context: CycleContext): Promise<void> {
 
   function startPush(batch: PushBatch | null) {
     if (!batch) return null;
-    const response = api.callRoute('pushRecords', { body: batch.body, signal });
+    const { records, body, encodedBody } = batch;
+    const response = api.callRoute('pushRecords', { body, encodedBody, signal });
     // The failure is handled where response is awaited.
     response.catch(noop);
-    return { records: batch.records, response };
+    return { records, response };
   }
 
   let push = startPush(await prepareBatch(context, []));
@@ -76,8 +78,7 @@ function encodeBatch(farmId: string, records: EntityRecord[]): PushBatch {
   if (json.length > MAX_BATCH_BYTE_COUNT && records.length > 1) {
     return encodeBatch(farmId, records.slice(0, Math.ceil(records.length / 2)));
   }
-  cacheEncodedBody(body, json);
-  return { records, body };
+  return { records, body, encodedBody: encodeBody(json) };
 }
 
 async function acknowledgeBatch(scope: FarmScope, batch: EntityRecord[], response: PushResponse): Promise<void> {
