@@ -13,7 +13,7 @@ import {
 } from '../../tests/support/device-records';
 import { createConnectedServices, startDevice, startSignedInDevice, syncDevices } from '../../tests/support/sync';
 import { setUpSyncFixture } from '../../tests/support/sync-fixture';
-import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
+import { grantLicenses, listServerLoadIds, listServerRecords } from '../../tests/support/sync-server';
 import { createTestEmail } from '../../tests/support/test-email';
 
 const fixture = setUpSyncFixture();
@@ -24,15 +24,11 @@ beforeEach(async () => {
   tablet = await startDevice(createConnectedServices(fixture.app));
 });
 
-async function listServerLoadIds(email = fixture.email) {
-  return (await listServerRecords(fixture.app, email, 'transactions')).map(({ id }) => id).sort();
-}
-
 describe('the first sign-in', () => {
   test('uploads the records made without an account', async () => {
     await recordLoad(tablet, 'load');
     await tablet.signIn(fixture.email);
-    expect(await listServerLoadIds()).toEqual(['load']);
+    expect(await listServerLoadIds(fixture.app, fixture.email)).toEqual(['load']);
   });
 
   test('never leaves the device without its cart', async () => {
@@ -103,7 +99,10 @@ describe('a second device on the free plan', () => {
   test('neither uploads nor downloads', async () => {
     await recordLoad(tablet, 'new');
     await syncDevices(tablet);
-    expect([await listLoadIds(tablet), await listServerLoadIds()]).toEqual([['new'], ['old']]);
+    expect([await listLoadIds(tablet), await listServerLoadIds(fixture.app, fixture.email)]).toEqual([
+      ['new'],
+      ['old'],
+    ]);
   });
 
   test('can move the backup and continue the cart', async () => {
@@ -129,14 +128,14 @@ describe('a second device on the free plan', () => {
     });
 
     test('the old device uploads only its earlier loads', async () => {
-      expect(await listServerLoadIds()).toEqual(['before', 'old']);
+      expect(await listServerLoadIds(fixture.app, fixture.email)).toEqual(['before', 'old']);
     });
 
     test('an upgrade uploads the refused loads', async () => {
       await grantLicenses(fixture.app, fixture.email, 1);
       await oldTablet.accountActions.applyAccount(await oldTablet.api.callRoute('getAccount', {}));
       await syncDevices(oldTablet);
-      expect(await listServerLoadIds()).toEqual(['after', 'before', 'old']);
+      expect(await listServerLoadIds(fixture.app, fixture.email)).toEqual(['after', 'before', 'old']);
     });
   });
 });
@@ -158,13 +157,13 @@ describe('after a sign-out', () => {
 
   test('the same account receives every load', async () => {
     await tablet.signIn(fixture.email);
-    expect(await listServerLoadIds()).toEqual(['signed-in', 'signed-out']);
+    expect(await listServerLoadIds(fixture.app, fixture.email)).toEqual(['signed-in', 'signed-out']);
   });
 
   test('another account neither sees nor receives the loads', async () => {
     const otherEmail = createTestEmail();
     await tablet.signIn(otherEmail);
-    expect([await listLoadIds(tablet), await listServerLoadIds(otherEmail)]).toEqual([[], []]);
+    expect([await listLoadIds(tablet), await listServerLoadIds(fixture.app, otherEmail)]).toEqual([[], []]);
   });
 
   test('the cart’s latest tare follows the device through another account and back', async () => {
@@ -183,5 +182,8 @@ test('the records of a deleted account stay on the phone and join the next accou
   await tablet.accountActions.deleteAccount();
   const nextEmail = createTestEmail();
   await tablet.signIn(nextEmail);
-  expect([await listServerLoadIds(), await listServerLoadIds(nextEmail)]).toEqual([[], ['load']]);
+  expect([
+    await listServerLoadIds(fixture.app, fixture.email),
+    await listServerLoadIds(fixture.app, nextEmail),
+  ]).toEqual([[], ['load']]);
 });

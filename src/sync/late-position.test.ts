@@ -1,11 +1,9 @@
 import { savePosition } from '@/db/repositories/late-positions';
 import { updateRecord } from '@/db/repositories/records';
 
-import { enableFakeClock } from '../../tests/support/clock';
 import { insertTransaction } from '../../tests/support/records';
-import { interceptRequests, startSignedInDevice, syncDevices } from '../../tests/support/sync';
-import { setUpSyncFixture } from '../../tests/support/sync-fixture';
-import { grantLicenses } from '../../tests/support/sync-server';
+import { interceptRequests, syncDevices } from '../../tests/support/sync';
+import { setUpSyncFixture, startProDevices } from '../../tests/support/sync-fixture';
 
 const POSITION = { id: 'load', lat: 42, lon: -93 };
 const EDIT = { notes: 'Wet corner' };
@@ -16,10 +14,7 @@ let tablet;
 let office;
 
 beforeEach(async () => {
-  enableFakeClock();
-  await grantLicenses(fixture.app, fixture.email, 1);
-  tablet = await startSignedInDevice(fixture.app, fixture.email);
-  office = await startSignedInDevice(fixture.app, fixture.email);
+  [tablet, office] = await startProDevices(fixture);
   await tablet.write((scope) => insertTransaction(scope, { id: POSITION.id }));
   await syncDevices(tablet, office);
 });

@@ -5,10 +5,10 @@ import { listRecords } from '@/db/repositories/records';
 import { deleteLoads } from '@/db/repositories/transaction-bulk-edits';
 
 import { createRandom } from '../../dev/random';
-import { advanceClock, enableFakeClock } from '../../tests/support/clock';
+import { advanceClock } from '../../tests/support/clock';
 import { insertTransaction } from '../../tests/support/records';
-import { startSignedInDevice, syncDevices } from '../../tests/support/sync';
-import { setUpSyncFixture, writeConcurrently } from '../../tests/support/sync-fixture';
+import { syncDevices } from '../../tests/support/sync';
+import { setUpSyncFixture, startProDevices, writeConcurrently } from '../../tests/support/sync-fixture';
 import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
 
 const fixture = setUpSyncFixture();
@@ -16,10 +16,7 @@ let tablet;
 let office;
 
 beforeEach(async () => {
-  enableFakeClock();
-  await grantLicenses(fixture.app, fixture.email, 1);
-  tablet = await startSignedInDevice(fixture.app, fixture.email);
-  office = await startSignedInDevice(fixture.app, fixture.email);
+  [tablet, office] = await startProDevices(fixture);
   await tablet.write((scope) => insertTransaction(scope, { id: 'load', weightLb: 28_000 }));
   await syncDevices(tablet, office);
 });

@@ -7,7 +7,6 @@ import { createDeviceCart, updateCartSettings } from '@/db/repositories/carts';
 import { updateRecord } from '@/db/repositories/records';
 
 import { loadDemoSeason } from '../../dev/demo/load-demo-season';
-import { enableFakeClock } from '../../tests/support/clock';
 import { insertField, insertTransaction } from '../../tests/support/records';
 import {
   createConnectedServices,
@@ -16,21 +15,17 @@ import {
   interceptRequests,
   recordRequestPaths,
   startDevice,
-  startSignedInDevice,
   syncDevices,
 } from '../../tests/support/sync';
-import { setUpSyncFixture } from '../../tests/support/sync-fixture';
-import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
+import { setUpSyncFixture, startProDevices } from '../../tests/support/sync-fixture';
+import { listServerRecords } from '../../tests/support/sync-server';
 
 const fixture = setUpSyncFixture();
 let tablet;
 let phone;
 
 beforeEach(async () => {
-  enableFakeClock();
-  await grantLicenses(fixture.app, fixture.email, 1);
-  tablet = await startSignedInDevice(fixture.app, fixture.email);
-  phone = await startSignedInDevice(fixture.app, fixture.email);
+  [tablet, phone] = await startProDevices(fixture);
 });
 
 function listServerTransactions() {

@@ -19,32 +19,25 @@ import {
   syncDevices,
 } from '../../tests/support/sync';
 import { setUpSyncFixture } from '../../tests/support/sync-fixture';
-import { grantLicenses, listServerRecords } from '../../tests/support/sync-server';
+import { grantLicenses, listServerLoadIds } from '../../tests/support/sync-server';
 import { createTestEmail } from '../../tests/support/test-email';
 
 const fixture = setUpSyncFixture();
-let tablet;
-
-beforeEach(async () => {
-  enableFakeClock();
-  tablet = await startDevice(createConnectedServices(fixture.app));
-});
-
-async function listServerLoadIds(email = fixture.email) {
-  return (await listServerRecords(fixture.app, email, 'transactions')).map(({ id }) => id).sort();
-}
 
 describe('a team', () => {
   let owner;
   let ownerEmail;
+  let tablet;
 
   beforeEach(async () => {
+    enableFakeClock();
     ownerEmail = createTestEmail();
     await grantLicenses(fixture.app, ownerEmail, 3);
     owner = await startSignedInDevice(fixture.app, ownerEmail);
     await createCart(owner);
     await recordLoad(owner, 'team');
     await syncDevices(owner);
+    tablet = await startDevice(createConnectedServices(fixture.app));
     await createCart(tablet);
     await recordLoad(tablet, 'own');
     await tablet.signIn(fixture.email);
@@ -90,7 +83,7 @@ describe('a team', () => {
     await expect(joinTeam(true)).rejects.toThrow();
     removeInterceptor();
     await syncDevices(await startDevice(tablet.services));
-    expect(await listServerLoadIds(ownerEmail)).toEqual(['own', 'team']);
+    expect(await listServerLoadIds(fixture.app, ownerEmail)).toEqual(['own', 'team']);
   });
 
   test('is not joined with a wrong code', async () => {
@@ -104,7 +97,10 @@ describe('a team', () => {
     await joinTeam(false);
     await recordLoad(tablet, 'last');
     await tablet.accountActions.leaveTeam();
-    expect([await listLoadIds(tablet), await listServerLoadIds(ownerEmail)]).toEqual([['own'], ['last', 'team']]);
+    expect([await listLoadIds(tablet), await listServerLoadIds(fixture.app, ownerEmail)]).toEqual([
+      ['own'],
+      ['last', 'team'],
+    ]);
   });
 
   describe('that removes an offline member', () => {
@@ -119,11 +115,14 @@ describe('a team', () => {
     });
 
     test('receives the loads recorded before the removal', async () => {
-      expect(await listServerLoadIds(ownerEmail)).toEqual(['before', 'team']);
+      expect(await listServerLoadIds(fixture.app, ownerEmail)).toEqual(['before', 'team']);
     });
 
     test('leaves none of its loads in the member’s own farm', async () => {
-      expect([await listLoadIds(tablet), await listServerLoadIds()]).toEqual([['own'], ['own']]);
+      expect([await listLoadIds(tablet), await listServerLoadIds(fixture.app, fixture.email)]).toEqual([
+        ['own'],
+        ['own'],
+      ]);
     });
 
     test('leaves the member’s cart recording', () => {

@@ -1,5 +1,6 @@
 import type { SignInRequest } from '@cartload/domain/api/auth';
 import type { PullResponse, PushRequest } from '@cartload/domain/api/sync';
+import type { SyncedRecord } from '@cartload/domain/entities/common';
 import type { EntityName } from '@cartload/domain/entities/registry';
 
 import { addTeamMember, setLicenseCount, signInClient, type InjectedClient } from '../../dev/server/injected-client';
@@ -45,6 +46,6 @@ export async function pullAllPages(client: InjectedClient, since?: string): Prom
   return page.hasMore ? [page, ...(await pullAllPages(client, page.cursor))] : [page];
 }
 
-export async function pullEntity(client: InjectedClient, entityName: EntityName): Promise<unknown[]> {
-  return (await pullAllPages(client)).flatMap<unknown>((page) => page.records[entityName] ?? []);
+export async function pullEntity(client: InjectedClient, entityName: EntityName): Promise<SyncedRecord[]> {
+  return (await pullAllPages(client)).flatMap<SyncedRecord>((page) => page.records[entityName] ?? []);
 }

@@ -3,8 +3,9 @@ import type { FastifyInstance } from 'fastify';
 
 import { buildDevServer } from '../../dev/server/build-dev-server';
 import { createMemoryStore } from '../../dev/server/memory-store';
-import { advanceClock } from './clock';
-import { stopDevices, syncDevices, type TestDevice } from './sync';
+import { advanceClock, enableFakeClock } from './clock';
+import { startSignedInDevice, stopDevices, syncDevices, type TestDevice } from './sync';
+import { grantLicenses } from './sync-server';
 import { createTestEmail } from './test-email';
 
 /** Registers the hooks of a test file with one in-memory server. Each test gets a new user's email. */
@@ -22,6 +23,13 @@ export function setUpSyncFixture() {
   });
   afterAll(() => fixture.app?.close());
   return fixture;
+}
+
+/** Enables the fake clock, and signs two devices in to one farm with Pro. */
+export async function startProDevices({ app, email }: { app: FastifyInstance; email: string }) {
+  enableFakeClock();
+  await grantLicenses(app, email, 1);
+  return [await startSignedInDevice(app, email), await startSignedInDevice(app, email)];
 }
 
 /** Runs each mutation on its device while that is offline, 1 s apart on the fake clock. Then syncs until all agree. */

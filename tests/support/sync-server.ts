@@ -13,3 +13,7 @@ export async function grantLicenses(app: FastifyInstance, email: string, license
 export async function listServerRecords(app: FastifyInstance, email: string, entityName: EntityName) {
   return pullEntity(await signInClient(app, email, { clientType: 'desktop' }), entityName);
 }
+
+export async function listServerLoadIds(app: FastifyInstance, email: string): Promise<string[]> {
+  return (await listServerRecords(app, email, 'transactions')).map(({ id }) => id).sort();
+}
