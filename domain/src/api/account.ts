@@ -35,6 +35,8 @@ const deviceStatusSchema = z.object({
   accessEndedAt: timestampSchema.nullable(),
   /** The user's current farm, when this session is still bound to another one. */
   nextFarmId: idSchema.nullable(),
+  /** The carts whose stored recordingDeviceId is this device. Absent from an Account that an earlier version saved. */
+  cartIds: z.array(idSchema).optional(),
 });
 export type DeviceStatus = z.infer<typeof deviceStatusSchema>;
 

@@ -28,6 +28,7 @@ const FARM_TABLE_NAMES = [
 export function buildAccount(caller: Caller, salesContact: string | null): Account {
   const { user, farmId, farmState, role, entitlement, access, accessEndedAt } = caller;
   const hasBackupDevice = role === 'owner' && !caller.capabilities.canSyncEveryDevice;
+  const nextFarmId = user.currentFarmId === farmId ? null : user.currentFarmId;
   return {
     uid: user.uid,
     displayName: user.displayName,
@@ -36,7 +37,7 @@ export function buildAccount(caller: Caller, salesContact: string | null): Accou
     role,
     entitlement,
     syncEpoch: farmState.syncEpoch,
-    device: { access, accessEndedAt, nextFarmId: user.currentFarmId === farmId ? null : user.currentFarmId },
+    device: { access, accessEndedAt, nextFarmId, cartIds: caller.deviceCartIds },
     backupDeviceName: hasBackupDevice ? farmState.backupDeviceName : null,
     salesContact,
   };

@@ -1,7 +1,8 @@
-import { setLicenseCount } from '../../../dev/server/injected-client';
+import { pushAllRecords, setLicenseCount } from '../../../dev/server/injected-client';
 import { insertField, insertTruck } from '../../../tests/support/records';
 import { pairTestScale } from '../../../tests/support/scale';
-import { interceptRequests, recordRequestPaths } from '../../../tests/support/sync';
+import { buildCart } from '../../../tests/support/server-records';
+import { dropRequest, interceptRequests, recordRequestPaths } from '../../../tests/support/sync';
 import { setUpSyncFixture } from '../../../tests/support/sync-fixture';
 import { advanceTime, startTeamCart, waitForResponses } from '../../../tests/support/team';
 
@@ -59,8 +60,9 @@ test('replaces an unanswered report after 10 s while timers are paused', async (
   expect(signals.map((signal) => signal.aborted)).toEqual([true, false]);
 });
 
-test('waits 10 s after a report that is refused for the plan', async () => {
+test('waits 10 s after a refused report while the sync fails', async () => {
   const { owner, services } = await startTeamCart(fixture);
+  interceptRequests(services, '/sync/', dropRequest);
   await setLicenseCount(owner, 2);
   await advanceTime(4000);
   expect(await countReports(services, () => advanceTime(10_000))).toBe(1);
@@ -75,4 +77,45 @@ test('reports nothing from a device that only watches the scale', async () => {
   const { services, runtime } = await startTeamCart(fixture);
   await pairTestScale(runtime, { role: 'watch' });
   expect(await countReports(services, () => advanceTime(12_000))).toBe(0);
+});
+
+describe.each([
+  ['new', null],
+  ['taken-over', 'spare'],
+])('a %s cart', (_description, cartId) => {
+  async function pairWhileSyncFails() {
+    const { owner, services, runtime } = await startTeamCart(fixture);
+    await pushAllRecords(owner, { carts: [buildCart(owner, { id: 'spare', name: 'Spare' })] });
+    await runtime.sync.syncNow();
+    const restoreRequests = interceptRequests(services, '/sync/', dropRequest);
+    await runtime.scale.pair(runtime.scale.state.getState().pairing, cartId);
+    return { services, runtime, restoreRequests };
+  }
+
+  test('is not reported before it has synced', async () => {
+    const { services } = await pairWhileSyncFails();
+    expect(await countReports(services, () => advanceTime(4000))).toBe(0);
+  });
+
+  test('is reported once it has synced', async () => {
+    const { services, runtime, restoreRequests } = await pairWhileSyncFails();
+    restoreRequests();
+    await runtime.sync.syncNow();
+    expect(await countReports(services, () => advanceTime(4000))).toBeGreaterThan(0);
+  });
+});
+
+test('keeps reporting while a tare is not synced', async () => {
+  const { services, runtime, getLiveCart } = await startTeamCart(fixture);
+  interceptRequests(services, '/sync/', dropRequest);
+  await runtime.recorder.tare();
+  await advanceTime(2500);
+  expect((await getLiveCart()).lastWeightLb).toBe(0);
+});
+
+test('stops after one report when another device took the cart over', async () => {
+  const { owner, services, runtime } = await startTeamCart(fixture);
+  const { id } = runtime.recorder.setup.getState().binding.cart;
+  await pushAllRecords(owner, { carts: [buildCart(owner, { id, takenOverAt: new Date().toISOString() })] });
+  expect(await countReports(services, () => advanceTime(14_000))).toBe(1);
 });

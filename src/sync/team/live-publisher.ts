@@ -11,14 +11,19 @@ import { getApiErrorCode, isPlanRequiredError } from '../api-error';
 import type { SessionState } from '../session-state';
 import type { SyncEngine } from '../sync-engine';
 
-/** How long a report that is unanswered, or refused for the plan or the device's access, delays the next one. */
+/** How long a report that is unanswered or refused delays the next one. */
 const RETRY_DELAY_MS = 10_000;
 
 interface PublisherDependencies {
   recorder: Pick<Recorder, 'live' | 'setup'>;
   session: StoreApi<SessionState>;
   api: ApiClient;
-  sync: Pick<SyncEngine, 'status'>;
+  sync: Pick<SyncEngine, 'status' | 'syncNow'>;
+}
+
+function isOutdatedAccountError(error: unknown): boolean {
+  const code = getApiErrorCode(error);
+  return isPlanRequiredError(error) || code === 'accessEnded' || code === 'notRecordingDevice' || code === 'notFound';
 }
 
 /** Reports the cart that this device records for. Returns a function that stops the reports. */
@@ -26,12 +31,11 @@ export function startLivePublisher({ recorder, session, api, sync }: PublisherDe
   let reportedIntervalIndex: number | null = null;
   let blockingRequest: { startedAtMs: number; controller: AbortController } | null = null;
 
-  function canPublish(): boolean {
+  function canPublish(cartId: string): boolean {
     const { account } = session.getState();
-    const { isOnline, access } = sync.status.getState();
-    return (
-      isOnline && access === 'full' && account !== null && getCapabilities(account.entitlement, 'phone').canUseTeam
-    );
+    if (!account || !getCapabilities(account.entitlement, 'phone').canUseTeam) return false;
+    const { access, nextFarmId, cartIds = [] } = account.device;
+    return sync.status.getState().isOnline && access === 'full' && nextFarmId === null && cartIds.includes(cartId);
   }
 
   async function publishReading(cartId: string, live: LiveState): Promise<void> {
@@ -47,8 +51,10 @@ export function startLivePublisher({ recorder, session, api, sync }: PublisherDe
         signal: request.controller.signal,
       });
     } catch (error) {
-      // Other failures end sooner, such as the one before a new cart has been pushed.
-      if (isPlanRequiredError(error) || getApiErrorCode(error) === 'accessEnded') return;
+      if (isOutdatedAccountError(error)) {
+        await sync.syncNow();
+        return;
+      }
     }
     if (blockingRequest === request) blockingRequest = null;
   }
@@ -59,7 +65,7 @@ export function startLivePublisher({ recorder, session, api, sync }: PublisherDe
     // The absolute value also ends the delay when the clock is set back.
     if (blockingRequest && Math.abs(live.timeMs - blockingRequest.startedAtMs) < RETRY_DELAY_MS) return;
     const { binding } = recorder.setup.getState();
-    if (binding.role !== 'record' || !canPublish()) return;
+    if (binding.role !== 'record' || !canPublish(binding.cart.id)) return;
     reportedIntervalIndex = intervalIndex;
     void publishReading(binding.cart.id, live);
   });
