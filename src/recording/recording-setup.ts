@@ -2,7 +2,8 @@ import type { Selection } from '@cartload/domain/entities/lists';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FarmData } from '@/db/farm-data';
-import { getRecord, updateRecord } from '@/db/repositories/records';
+import { updateCartSetup } from '@/db/repositories/carts';
+import { getRecord } from '@/db/repositories/records';
 import { getCurrentSelection, type Preferences } from '@/lib/preferences';
 import type { ScaleConnectionState } from '@/scale/scale-events';
 
@@ -61,7 +62,7 @@ export function trackRecordingSetup({ deviceId, farmData, preferences, scale }: 
       }
       await farmData.write(async (scope) => {
         const { id, calibrationFactor } = await getRecord(scope, 'carts', binding.cart.id);
-        await updateRecord(scope, 'carts', id, { tareOffsetLb: rawLb * calibrationFactor });
+        await updateCartSetup(scope, id, { tareOffsetLb: rawLb * calibrationFactor });
       });
     },
 

@@ -1,6 +1,6 @@
 import { listRecords } from '@/db/repositories/records';
 
-import { setLicenseCount, signInClient } from '../../dev/server/injected-client';
+import { pushAllRecords, setLicenseCount, signInClient } from '../../dev/server/injected-client';
 import { insertField } from '../../tests/support/records';
 import { SETTLE_MS } from '../../tests/support/scale';
 import { setUpSyncFixture } from '../../tests/support/sync-fixture';
@@ -75,4 +75,13 @@ test('a device that loses the backup when Pro lapses during an unload still reco
   expect(await runtime.farmData.read((scope) => listRecords(scope, 'transactions'))).toMatchObject([
     { weightLb: 8000 },
   ]);
+});
+
+test('a tare keeps an earlier rename of its cart on another device', async () => {
+  const getCart = () => runtime.farmData.catalog.getState().carts[0];
+  await pushAllRecords(owner, { carts: [{ ...getCart(), name: 'Big Brent', updatedAt: new Date().toISOString() }] });
+  await advanceTime(1000);
+  await runtime.recorder.tare();
+  await runtime.sync.syncNow();
+  expect(getCart()).toMatchObject({ name: 'Big Brent', tareOffsetLb: 30_000, syncState: 'synced' });
 });

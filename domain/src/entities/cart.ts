@@ -40,7 +40,7 @@ export const cartSchema = syncedRecordSchema.extend({
   scaleName: createTextSchema(100),
   tareOffsetLb: z.number(),
   recordingDeviceId: idSchema.nullable(),
-  /** When a device last took the cart over; null before the first takeover. */
+  /** Orders the changes of recordingDeviceId: the time of the last takeover, plus 1 ms after a release. */
   takenOverAt: timestampSchema.nullable(),
   /** When calibrationFactor was last set; null for the default. */
   calibratedAt: timestampSchema.nullable(),

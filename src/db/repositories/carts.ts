@@ -1,13 +1,15 @@
-import { DEFAULT_CART_SETTINGS, type Cart, type CartSettings } from '@cartload/domain/entities/cart';
-import { getNextTimestamp, OLDEST_TIMESTAMP } from '@cartload/domain/entities/common';
+import { cartSchema, DEFAULT_CART_SETTINGS, type Cart, type CartSettings } from '@cartload/domain/entities/cart';
+import { getNextTimestamp, OLDEST_TIMESTAMP, shiftTimestamp } from '@cartload/domain/entities/common';
 import { rescaleTareLb } from '@cartload/domain/merge-carts';
 import { and, eq, max } from 'drizzle-orm';
 
 import type { FarmScope } from '../farm-scope';
 import { transactions } from '../schema';
-import { getRecord, insertRecord, listRecords, updateRecord } from './records';
+import { amendRecord, getRecord, insertRecord, listRecords, type RecordValues } from './records';
 
 type CartScale = Pick<Cart, 'scaleDeviceId' | 'scaleName'>;
+/** The properties that only the recording device changes. */
+export type CartSetup = Omit<RecordValues<'carts'>, 'name'>;
 
 /** Returns the cart that deviceId records for, or null. */
 export function findDeviceCart(carts: Cart[], deviceId: string): Cart | null {
@@ -36,6 +38,12 @@ export async function createDeviceCart(scope: FarmScope, deviceId: string, scale
   });
 }
 
+/** A concurrent rename wins the conflict with these changes, and keepCartSetups then applies them again. */
+export async function updateCartSetup(scope: FarmScope, cartId: string, changes: Partial<CartSetup>): Promise<Cart> {
+  await amendRecord(scope, 'carts', await getRecord(scope, 'carts', cartId), cartSchema.partial().parse(changes));
+  return getRecord(scope, 'carts', cartId);
+}
+
 /** Makes deviceId record for an existing cart, which keeps its calibration and load numbers. */
 export async function takeOverCart(
   scope: FarmScope,
@@ -46,12 +54,18 @@ export async function takeOverCart(
   await releaseDeviceCart(scope, deviceId);
   const cart = await getRecord(scope, 'carts', cartId);
   const takenOverAt = getNextTimestamp(cart.takenOverAt ?? OLDEST_TIMESTAMP);
-  return updateRecord(scope, 'carts', cartId, { ...scale, recordingDeviceId: deviceId, takenOverAt });
+  return updateCartSetup(scope, cartId, { ...scale, recordingDeviceId: deviceId, takenOverAt });
+}
+
+/** takenOverAt advances by 1 ms, so the release survives an edit of an outdated copy but yields to a takeover. */
+export function releaseCart(scope: FarmScope, cart: Cart): Promise<Cart> {
+  const takenOverAt = shiftTimestamp(cart.takenOverAt ?? OLDEST_TIMESTAMP, 1);
+  return updateCartSetup(scope, cart.id, { recordingDeviceId: null, takenOverAt });
 }
 
 export async function releaseDeviceCart(scope: FarmScope, deviceId: string): Promise<void> {
   const cart = await readDeviceCart(scope, deviceId);
-  if (cart) await updateRecord(scope, 'carts', cart.id, { recordingDeviceId: null });
+  if (cart) await releaseCart(scope, cart);
 }
 
 /** Applies settings. tareOffsetLb is rescaled with calibrationFactor, so a tared cart still reads 0. */
@@ -60,9 +74,9 @@ export async function updateCartSettings(
   cartId: string,
   settings: Partial<CartSettings>,
 ): Promise<Cart> {
-  if (settings.calibrationFactor === undefined) return updateRecord(scope, 'carts', cartId, settings);
+  if (settings.calibrationFactor === undefined) return updateCartSetup(scope, cartId, settings);
   const cart = await getRecord(scope, 'carts', cartId);
-  return updateRecord(scope, 'carts', cartId, {
+  return updateCartSetup(scope, cartId, {
     ...settings,
     tareOffsetLb: rescaleTareLb(cart, settings.calibrationFactor),
     calibratedAt: getNextTimestamp(cart.calibratedAt ?? OLDEST_TIMESTAMP),

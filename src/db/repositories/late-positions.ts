@@ -4,15 +4,14 @@ import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 
 import type { FarmScope } from '../farm-scope';
 import { transactions } from '../schema';
-import { amendTransaction } from './amend-transaction';
-import { findRecord } from './records';
+import { amendRecord, findRecord } from './records';
 
 type LoadPosition = Pick<Transaction, 'id' | 'lat' | 'lon'>;
 
 /** When a concurrent edit wins the conflict, the server adds the position to it. */
 export async function savePosition(scope: FarmScope, { id, lat, lon }: LoadPosition): Promise<void> {
   const stored = await findRecord(scope, 'transactions', id);
-  if (stored && stored.lat === null) await amendTransaction(scope, stored, { lat, lon });
+  if (stored && stored.lat === null) await amendRecord(scope, 'transactions', stored, { lat, lon });
 }
 
 /** Returns the positions that are not pushed yet, and that storing serverTransactions could erase. */

@@ -1,6 +1,6 @@
 // Reads and writes that are the same for every synced entity. Every local edit goes through this module, so it is
 // validated with the server's schema, gets a later updatedAt and is marked pending.
-import { getNextTimestamp, type SyncedRecord } from '@cartload/domain/entities/common';
+import { getNextTimestamp, shiftTimestamp, type SyncedRecord } from '@cartload/domain/entities/common';
 import { ENTITY_SCHEMAS, type EntityName, type EntityRecords } from '@cartload/domain/entities/registry';
 import { and, eq, type SQL } from 'drizzle-orm';
 
@@ -91,6 +91,23 @@ export async function updateRecord<Name extends EntityName>(
     .set(record)
     .where(matchId(scope, table, id));
   return record;
+}
+
+/**
+ * Stores changes that must not replace another device's concurrent edit: updatedAt advances by only 1 ms, so that edit
+ * wins the conflict. changes are not validated.
+ */
+export async function amendRecord<Name extends EntityName>(
+  scope: FarmScope,
+  entityName: Name,
+  stored: SyncedRecord,
+  changes: RecordChanges<Name>,
+): Promise<void> {
+  const table: EntityTable = ENTITY_TABLES[entityName];
+  await scope.db
+    .update(table)
+    .set({ ...changes, updatedAt: shiftTimestamp(stored.updatedAt, 1), syncState: 'pending' })
+    .where(matchId(scope, table, stored.id));
 }
 
 /** Inserts or replaces a record whose id is derived from its values. */

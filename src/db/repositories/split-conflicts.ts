@@ -4,9 +4,8 @@ import { sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
-import { amendTransaction } from './amend-transaction';
 import { listLoadParts } from './loads';
-import { getRecord } from './records';
+import { amendRecord, getRecord } from './records';
 
 /** Sums of converted kilograms or bushels differ by a rounding error. */
 const WEIGHT_TOLERANCE_LB = 0.01;
@@ -40,12 +39,13 @@ export async function repairLoad(scope: FarmScope, loadId: string): Promise<void
   const partsWeightLb = sumBy(parts, (part) => part.weightLb);
 
   if (parts.length === 0 || totalWeightLb - partsWeightLb <= WEIGHT_TOLERANCE_LB) {
-    await amendTransaction(scope, original, { weightLb: totalWeightLb, partsWeightLb: null });
-    for (const part of parts) await amendTransaction(scope, part, { deleted: true, parentTransactionId: part.id });
+    await amendRecord(scope, 'transactions', original, { weightLb: totalWeightLb, partsWeightLb: null });
+    for (const part of parts)
+      await amendRecord(scope, 'transactions', part, { deleted: true, parentTransactionId: part.id });
     return;
   }
 
   const { deleted, recordedAt } = original;
-  await amendTransaction(scope, original, { weightLb: totalWeightLb - partsWeightLb, partsWeightLb });
-  for (const part of parts) await amendTransaction(scope, part, { deleted, recordedAt });
+  await amendRecord(scope, 'transactions', original, { weightLb: totalWeightLb - partsWeightLb, partsWeightLb });
+  for (const part of parts) await amendRecord(scope, 'transactions', part, { deleted, recordedAt });
 }

@@ -5,14 +5,14 @@ import { mergeCarts } from '@cartload/domain/merge-carts';
 import { isEqual, partition, pick } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
+import { releaseCart, updateCartSetup, type CartSetup } from './carts';
 import { defineDeviceValue } from './device-state';
 import { findRecord, getRecord, insertRecord, listRecords, updateRecord } from './records';
 
 /** The carts that this device brought into the active farm, until their names have been checked against the farm's. */
 export const addedCartIds = defineDeviceValue<string[]>('addedCartIds');
 
-/** The properties that only the recording device changes. */
-function getCartSetup(cart: Cart) {
+function getCartSetup(cart: Cart): CartSetup {
   return pick(cart, [
     'recordingDeviceId',
     'takenOverAt',
@@ -26,12 +26,18 @@ function getCartSetup(cart: Cart) {
   ]);
 }
 
-/** Restores the setup of previousCart after a merge, because a rename on another device carries outdated values. */
-export async function keepCartSetup(scope: FarmScope, previousCart: Cart): Promise<void> {
-  const cart = await getRecord(scope, 'carts', previousCart.id);
-  const isTakenOver = mergeCarts(cart, previousCart).recordingDeviceId !== previousCart.recordingDeviceId;
-  const setup = getCartSetup(mergeCarts(previousCart, cart));
-  if (!isTakenOver && !isEqual(getCartSetup(cart), setup)) await updateRecord(scope, 'carts', cart.id, setup);
+/**
+ * Restores what a merge replaced with the outdated values of another device's edit: the whole setup of the cart that
+ * deviceId still records for, and the later takeover, release or calibration of any other of previousCarts.
+ */
+export async function keepCartSetups(scope: FarmScope, deviceId: string, previousCarts: Cart[]): Promise<void> {
+  for (const previousCart of previousCarts) {
+    const cart = await getRecord(scope, 'carts', previousCart.id);
+    const mergedCart = mergeCarts(cart, previousCart);
+    const isDeviceCart = previousCart.recordingDeviceId === deviceId && mergedCart.recordingDeviceId === deviceId;
+    const setup = getCartSetup(isDeviceCart ? mergeCarts(previousCart, cart) : mergedCart);
+    if (!isEqual(getCartSetup(cart), setup)) await updateCartSetup(scope, cart.id, setup);
+  }
 }
 
 /**
@@ -42,12 +48,12 @@ export async function continueDeviceCart(scope: FarmScope, deviceId: string, sou
   const deviceCarts = (await listRecords(scope, 'carts')).filter((cart) => cart.recordingDeviceId === deviceId);
   const keptCart = sourceCart && (deviceCarts.find((cart) => cart.id === sourceCart.id) ?? deviceCarts[0]);
   for (const cart of deviceCarts) {
-    if (cart !== keptCart) await updateRecord(scope, 'carts', cart.id, { recordingDeviceId: null });
+    if (cart !== keptCart) await releaseCart(scope, cart);
   }
   if (!sourceCart) return;
 
   if (keptCart) {
-    await updateRecord(scope, 'carts', keptCart.id, getCartSetup(sourceCart));
+    await updateCartSetup(scope, keptCart.id, getCartSetup(sourceCart));
   } else {
     // With the same id, this cart and its copy by another device of the user are one record.
     const isIdUsed = (await findRecord(scope, 'carts', sourceCart.id)) !== null;

@@ -4,8 +4,8 @@ import { ENTITY_NAMES, type EntityName } from '@cartload/domain/entities/registr
 
 import type { FarmScope } from '../farm-scope';
 import { TABLE_LAYOUTS } from '../table-layouts';
-import { readDeviceCart } from './carts';
-import { keepCartSetup } from './sync-carts';
+import { listRecords } from './records';
+import { keepCartSetups } from './sync-carts';
 
 /**
  * Builds a statement that stores the rows of selectSql, except where the stored updated_at is later.
@@ -23,7 +23,7 @@ export function buildMergeSql(entityName: EntityName, selectSql: string): string
 
 /** Stores records from the server. Each replaces the local record, unless that has a later updatedAt. */
 export async function mergeServerRecords(scope: FarmScope, deviceId: string, batch: RecordBatch): Promise<void> {
-  const deviceCart = batch.carts?.length ? await readDeviceCart(scope, deviceId) : null;
+  const previousCarts = batch.carts?.length ? await listRecords(scope, 'carts') : [];
 
   for (const entityName of ENTITY_NAMES) {
     const records: Record<string, unknown>[] | undefined = batch[entityName];
@@ -37,7 +37,7 @@ export async function mergeServerRecords(scope: FarmScope, deviceId: string, bat
     await scope.driver.executeQuery(buildMergeSql(entityName, selectSql), [JSON.stringify(rows)]);
   }
 
-  if (deviceCart) await keepCartSetup(scope, deviceCart);
+  await keepCartSetups(scope, deviceId, previousCarts);
 }
 
 /** Deletes the records that a pull can replace. The farm's own record stays, because the catalog requires it. */

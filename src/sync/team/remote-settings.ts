@@ -69,12 +69,9 @@ export async function startRemoteSettings({
     return true;
   }
 
-  async function processChange(): Promise<void> {
-    // The cart's pulled edits, such as a new name, must be stored first, or this later write would replace them.
-    await sync.syncNow();
-    const change = findChange();
+  async function processChange(change: PendingCartSettings): Promise<void> {
     // The cart is pushed before the acknowledgement, so Team never shows the previous values as current.
-    if (!change || !(await applyChange(change)) || !(await sync.syncNow())) return;
+    if (!(await applyChange(change)) || !(await sync.syncNow())) return;
     await api.callRoute('acknowledgeCartSettings', {
       params: { id: change.cartId },
       body: { version: change.version },
@@ -91,7 +88,7 @@ export async function startRemoteSettings({
 
     isProcessing = true;
     // After a failure the server repeats the change in the next pull.
-    void processChange()
+    void processChange(change)
       .catch(noop)
       .finally(() => {
         isProcessing = false;
