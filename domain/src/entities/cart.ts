@@ -47,15 +47,21 @@ export const cartSchema = syncedRecordSchema.extend({
 });
 export type Cart = z.infer<typeof cartSchema>;
 
-export const calibrationRecordSchema = syncedRecordSchema.extend({
-  kind: z.enum(['scale', 'yieldMonitor']),
-  calibratedAt: timestampSchema,
-  /** Null for a yield monitor check on a watching device that does not know the cart. */
-  cartId: idSchema.nullable(),
-  fieldId: idSchema.nullable(),
-  cropId: idSchema.nullable(),
-  cartWeightLb: z.number().positive().max(MAX_INVENTORY_LB),
-  referenceWeightLb: z.number().positive().max(MAX_INVENTORY_LB),
-  calibrationFactor: calibrationFactorSchema,
-});
+export const calibrationRecordSchema = syncedRecordSchema
+  .extend({
+    /** `remote` is a factor that the team owner sent. Nothing was weighed for it, so both of its weights are 0. */
+    kind: z.enum(['scale', 'remote', 'yieldMonitor']),
+    calibratedAt: timestampSchema,
+    /** Null for a yield monitor check on a watching device that does not know the cart. */
+    cartId: idSchema.nullable(),
+    fieldId: idSchema.nullable(),
+    cropId: idSchema.nullable(),
+    cartWeightLb: z.number().nonnegative().max(MAX_INVENTORY_LB),
+    referenceWeightLb: z.number().nonnegative().max(MAX_INVENTORY_LB),
+    calibrationFactor: calibrationFactorSchema,
+  })
+  .refine(
+    ({ kind, cartWeightLb, referenceWeightLb }) => kind === 'remote' || (cartWeightLb > 0 && referenceWeightLb > 0),
+    'cartWeightLb and referenceWeightLb must be positive unless kind is remote',
+  );
 export type CalibrationRecord = z.infer<typeof calibrationRecordSchema>;

@@ -16,9 +16,9 @@ import { CalibrationRow } from './calibration-row';
 export function CalibrationList({ records }: { records: CalibrationRecord[] }) {
   const deleteMonitorCheck = useDeleteMonitorCheck();
 
-  // A scale calibration cannot be deleted, because it accounts for the factor of the loads after it.
+  // A change of the factor cannot be deleted, because it accounts for the weights of the loads after it.
   function renderDeleteButton({ id, kind, calibratedAt }: CalibrationRecord) {
-    if (kind === 'scale') return null;
+    if (kind !== 'yieldMonitor') return null;
     const label = `Delete the check of ${formatDayAndTime(calibratedAt)}`;
     return (
       <IconButton

@@ -14,7 +14,7 @@ import { formatFactor, formatWeight } from '@/lib/format-number';
 import { joinCaption } from '@/lib/format-text';
 
 function describeResult({ kind, calibrationFactor, referenceWeightLb, cartWeightLb }: CalibrationRecord) {
-  if (kind === 'scale') {
+  if (kind !== 'yieldMonitor') {
     return { icon: 'scale', title: 'Cart factor', value: formatFactor(calibrationFactor) } as const;
   }
   const errorPct = calculateDifferencePct(referenceWeightLb, cartWeightLb);
@@ -35,10 +35,14 @@ export function CalibrationRow({ record, trailing }: { record: CalibrationRecord
 
   return (
     <ItemRow {...describeResult(record)} caption={caption} trailing={trailing}>
-      <View style={styles.weights}>
-        <Text variant="caption">{`Cart ${formatWeight(record.cartWeightLb, unit)}`}</Text>
-        <Text variant="caption">{`${referenceLabel} ${formatWeight(record.referenceWeightLb, unit)}`}</Text>
-      </View>
+      {record.kind === 'remote' ? (
+        <Text variant="caption">Set remotely by the owner</Text>
+      ) : (
+        <View style={styles.weights}>
+          <Text variant="caption">{`Cart ${formatWeight(record.cartWeightLb, unit)}`}</Text>
+          <Text variant="caption">{`${referenceLabel} ${formatWeight(record.referenceWeightLb, unit)}`}</Text>
+        </View>
+      )}
     </ItemRow>
   );
 }

@@ -1,9 +1,9 @@
-import type { CalibrationRecord } from '@cartload/domain/entities/cart';
+import type { CalibrationRecord, CartSettings } from '@cartload/domain/entities/cart';
 import { orderBy } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
 import { updateCartSettings } from './carts';
-import { insertRecord, listRecords, type RecordValues } from './records';
+import { getRecord, insertRecord, listRecords, type RecordValues } from './records';
 
 export type CalibrationValues = Omit<RecordValues<'calibrationRecords'>, 'kind' | 'calibratedAt'>;
 type ScaleCalibration = Omit<CalibrationValues, 'fieldId' | 'cropId'> & { cartId: string };
@@ -25,4 +25,17 @@ export async function logCalibration(
 export async function saveScaleCalibration(scope: FarmScope, calibration: ScaleCalibration): Promise<void> {
   await updateCartSettings(scope, calibration.cartId, { calibrationFactor: calibration.calibrationFactor });
   await logCalibration(scope, 'scale', { ...calibration, fieldId: null, cropId: null });
+}
+
+/** Applies the settings that the team owner sent, and logs their factor if it is new. */
+export async function saveRemoteSettings(
+  scope: FarmScope,
+  cartId: string,
+  settings: Partial<CartSettings>,
+): Promise<void> {
+  const previousCart = await getRecord(scope, 'carts', cartId);
+  const { calibrationFactor } = await updateCartSettings(scope, cartId, settings);
+  if (calibrationFactor === previousCart.calibrationFactor) return;
+  const emptyValues = { fieldId: null, cropId: null, cartWeightLb: 0, referenceWeightLb: 0 };
+  await logCalibration(scope, 'remote', { ...emptyValues, cartId, calibrationFactor });
 }

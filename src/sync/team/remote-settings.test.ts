@@ -1,3 +1,4 @@
+import { listCalibrations } from '@/db/repositories/calibrations';
 import { updateCartSettings } from '@/db/repositories/carts';
 import { listRecords } from '@/db/repositories/records';
 
@@ -40,6 +41,20 @@ test('applies a change on the next sync and keeps the other settings', async () 
 test('uploads the applied settings and clears the pending change', async () => {
   await sendChange({ unloadMode: 'manual' });
   expect(await getLiveCart()).toMatchObject({ settings: { unloadMode: 'manual' }, pendingSettings: null });
+});
+
+test('adds a new factor to the calibration log', async () => {
+  await sendChange({ calibrationFactor: 1.02 });
+  expect(await runtime.farmData.read(listCalibrations)).toMatchObject([
+    { kind: 'remote', cartId: getCart().id, calibrationFactor: 1.02, syncState: 'synced' },
+  ]);
+});
+
+test('logs a factor once when a later change repeats it', async () => {
+  dropAcknowledgements();
+  await sendChange({ calibrationFactor: 1.02 });
+  await sendChange({ thresholdLb: 800 });
+  expect(await runtime.farmData.read(listCalibrations)).toHaveLength(1);
 });
 
 test('keeps a change pending during an unload', async () => {

@@ -4,7 +4,8 @@ import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FarmData } from '@/db/farm-data';
-import { findDeviceCart, updateCartSettings } from '@/db/repositories/carts';
+import { saveRemoteSettings } from '@/db/repositories/calibrations';
+import { findDeviceCart } from '@/db/repositories/carts';
 import { defineDeviceValue } from '@/db/repositories/device-state';
 import type { Recorder } from '@/recording/recorder';
 
@@ -57,7 +58,7 @@ export async function startRemoteSettings({
     const isApplied = await farmData.write(async (scope) => {
       // An unload can start while this write waits for the lock.
       if (!canApply()) return false;
-      await updateCartSettings(scope, change.cartId, change.settings);
+      await saveRemoteSettings(scope, change.cartId, change.settings);
       await storedAppliedChange.set(scope, change);
       return true;
     });

@@ -11,7 +11,11 @@ import { joinCaption } from '@/lib/format-text';
 import { renderCaptioned, renderTable, type Column } from './document-layout';
 import { html, type Html } from './html';
 
-const KIND_LABELS = { scale: 'Cart scale against a known weight', yieldMonitor: 'Yield monitor against the cart' };
+const KIND_LABELS = {
+  scale: 'Cart scale against a known weight',
+  remote: 'Factor set remotely by the owner',
+  yieldMonitor: 'Yield monitor against the cart',
+};
 
 const COLUMNS: Column[] = [
   { heading: 'Date', widthPct: 13 },
@@ -30,7 +34,7 @@ export function renderCalibrationTable(
   unit: MassUnit,
 ): Html {
   const latestFirst = orderBy(records, ['calibratedAt'], ['desc']);
-  const earlier = latestFirst.filter(({ kind, calibratedAt }) => kind === 'scale' && calibratedAt < range.from);
+  const earlier = latestFirst.filter(({ kind, calibratedAt }) => kind !== 'yieldMonitor' && calibratedAt < range.from);
   const inRange = latestFirst.filter(({ calibratedAt }) => calibratedAt >= range.from && calibratedAt < range.to);
   const listedRecords = [...inRange, ...uniqBy(earlier, (record) => record.cartId)].reverse();
   if (listedRecords.length === 0) return html`<p>No calibrations are recorded.</p>`;
@@ -42,9 +46,9 @@ export function renderCalibrationTable(
       joinCaption(findById(catalog.fields, record.fieldId)?.name, findById(catalog.crops, record.cropId)?.name),
     ),
     findById(catalog.carts, record.cartId)?.name ?? NO_VALUE,
-    formatWeight(record.cartWeightLb, unit),
-    formatWeight(record.referenceWeightLb, unit),
-    record.kind === 'scale' ? record.calibrationFactor.toFixed(4) : NO_VALUE,
+    record.kind === 'remote' ? NO_VALUE : formatWeight(record.cartWeightLb, unit),
+    record.kind === 'remote' ? NO_VALUE : formatWeight(record.referenceWeightLb, unit),
+    record.kind === 'yieldMonitor' ? NO_VALUE : record.calibrationFactor.toFixed(4),
   ]);
   return renderTable({ columns: COLUMNS, rows });
 }

@@ -73,22 +73,29 @@ test('says how many loads have no moisture', async () => {
   expect(await getRecordText([{}, {}, { moisturePct: 17 }])).toContain('2 loads without moisture');
 });
 
-test('lists the calibrations of the season and the last one before it', async () => {
+function insertCalibration(year, values) {
   const calibration = {
     kind: 'scale',
+    calibratedAt: `${year}-09-15T12:00:00.000Z`,
     cartId: 'cart',
     fieldId: null,
     cropId: null,
     cartWeightLb: 10_000,
     referenceWeightLb: 10_200,
   };
-  await farmData.write(async (scope) => {
-    for (const [year, calibrationFactor] of Object.entries({ 2024: 1.01, 2025: 1.02, 2026: 1.03, 2027: 1.04 })) {
-      const calibratedAt = `${year}-09-15T12:00:00.000Z`;
-      await insertRecord(scope, 'calibrationRecords', { ...calibration, calibratedAt, calibrationFactor });
-    }
-  });
+  return farmData.write((scope) => insertRecord(scope, 'calibrationRecords', { ...calibration, ...values }));
+}
+
+test('lists the calibrations of the season and the last one before it', async () => {
+  for (const [year, calibrationFactor] of Object.entries({ 2024: 1.01, 2025: 1.02, 2026: 1.03, 2027: 1.04 })) {
+    await insertCalibration(year, { calibrationFactor });
+  }
   expect((await getRecordText([{}])).match(/1\.0\d00/g)).toEqual(['1.0200', '1.0300']);
+});
+
+test('lists a factor that was set remotely before the season', async () => {
+  await insertCalibration(2025, { kind: 'remote', cartWeightLb: 0, referenceWeightLb: 0, calibrationFactor: 1.05 });
+  expect(await getRecordText([{}])).toMatch(/Factor set remotely by the owner[ —|]+1\.0500/);
 });
 
 test('rejects a season without loads', async () => {
