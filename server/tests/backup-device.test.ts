@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@cartload/domain/durations';
 import { setLicenseCount } from '../../dev/server/injected-client';
 import { advanceClock } from '../../tests/support/clock';
 import { addDevice, createOwner, pullEntity, pullPage, pushBatch } from '../../tests/support/server-clients';
-import { buildField, buildTransaction, editRecord } from '../../tests/support/server-records';
+import { buildCart, buildField, buildTransaction, editRecord } from '../../tests/support/server-records';
 import { describeOnBothStores } from '../../tests/support/server-suite';
 
 const getAccess = async (client) => (await client.callRoute('getAccount')).device.access;
@@ -63,11 +63,38 @@ describeOnBothStores('backup device', (server) => {
     test.each([
       ['a later transaction', () => ({ transactions: [buildTransaction(displaced)] })],
       ['an edit', () => ({ transactions: [editRecord(uploaded, { deleted: true })] })],
-      ['a list item', () => ({ fields: [buildField(displaced, { updatedAt: unsent.updatedAt })] })],
+      [
+        'a list item that no load references',
+        () => ({ fields: [buildField(displaced, { updatedAt: unsent.updatedAt })] }),
+      ],
     ])('the displaced phone cannot upload %s', async (_description, buildRecords) => {
       const { cursor } = await pullPage(replacement);
       expect((await pushBatch(displaced, buildRecords())).rejections).toMatchObject([{ reason: 'accessEnded' }]);
       expect((await pullPage(replacement, cursor)).records).toEqual({});
+    });
+
+    test.each([
+      ['fields', 'fieldId', buildField],
+      ['carts', 'cartId', buildCart],
+    ])('the displaced phone uploads the new %s that its loads reference', async (entityName, idKey, buildItem) => {
+      const item = buildItem(displaced);
+      await pushBatch(displaced, { [entityName]: [item], transactions: [{ ...unsent, [idKey]: item.id }] });
+      expect(await pullEntity(replacement, entityName)).toEqual([item]);
+    });
+
+    test('the displaced phone cannot upload the field of a later transaction', async () => {
+      const field = buildField(displaced);
+      const transactions = [buildTransaction(displaced, { fieldId: field.id })];
+      await pushBatch(displaced, { fields: [field], transactions });
+      expect(await pullEntity(replacement, 'fields')).toEqual([]);
+    });
+
+    test('the displaced phone cannot edit a field that its load references', async () => {
+      const field = buildField(replacement);
+      await pushBatch(replacement, { fields: [field] });
+      const fields = [editRecord(field, { name: 'Renamed' })];
+      await pushBatch(displaced, { fields, transactions: [{ ...unsent, fieldId: field.id }] });
+      expect(await pullEntity(replacement, 'fields')).toEqual([field]);
     });
 
     test('the displaced phone cannot read an edit through a conflict', async () => {

@@ -94,6 +94,7 @@ describeOnBothStores('members', (server) => {
         access: 'membershipEnded',
         accessEndedAt: expect.any(String),
         nextFarmId: expect.any(String),
+        cartIds: ['cart'],
       });
       expect(records).toEqual({});
     });

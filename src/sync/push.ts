@@ -9,6 +9,7 @@ import {
   listEntitiesInState,
   listUnsyncedRecords,
   markPushedRecords,
+  retryReferencedRecords,
   type EntityRecord,
 } from '@/db/repositories/sync-outbox';
 import type { SyncState } from '@/db/schema';
@@ -90,6 +91,7 @@ async function acknowledgeBatch(scope: FarmScope, batch: EntityRecord[], respons
   for (const [syncState, records] of Object.entries(recordsByState)) {
     await markPushedRecords(scope, records, syncState as SyncState);
   }
+  await retryReferencedRecords(scope, groupByEntity(recordsByState.synced ?? []).transactions ?? []);
 
   const checkpoint = await pullCheckpoint.get(scope);
   if (checkpoint && checkpoint.cursor === response.cursorAdvance?.from) {

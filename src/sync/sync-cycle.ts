@@ -25,7 +25,10 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
   let hasMorePages: boolean;
   do {
     if (await hasPushableRecords(context)) await pushPendingRecords(context).catch(ignoreOutdatedAccountError);
-    if (isFarmChangePending()) await sessionManager.updateAccount(await api.callRoute('switchFarm', { signal }));
+    // A record that became pending during the push could not be uploaded after the switch.
+    if (isFarmChangePending() && !(await hasPushableRecords(context))) {
+      await sessionManager.updateAccount(await api.callRoute('switchFarm', { signal }));
+    }
     hasMorePages = await pullPage();
     if (!hasMorePages) {
       await resolveCartNames(context);

@@ -1,3 +1,5 @@
+import { MAX_BATCH_RECORD_COUNT } from '@cartload/domain/api/sync';
+
 import { updateRecord } from '@/db/repositories/records';
 import { countOtherFarmUnsyncedLoads } from '@/db/repositories/sync-outbox';
 
@@ -10,6 +12,7 @@ import {
   recordLoad,
   renameFarm,
 } from '../../tests/support/device-records';
+import { insertField, insertTransaction } from '../../tests/support/records';
 import {
   createConnectedServices,
   dropResponse,
@@ -47,6 +50,10 @@ describe('a team', () => {
     const { code } = await owner.api.callRoute('createInvite', {});
     await tablet.accountActions.joinTeam(code, { shouldMoveRecords });
     await syncDevices(tablet, owner);
+  }
+
+  function removeMember() {
+    return owner.api.callRoute('removeMember', { params: { uid: tablet.session.getState().account.uid } });
   }
 
   test('receives none of a new member’s records unless asked', async () => {
@@ -103,12 +110,25 @@ describe('a team', () => {
     ]);
   });
 
+  test('receives a removed member’s new field when its load is in a later batch', async () => {
+    await joinTeam(false);
+    tablet.services.network.setOnline(false);
+    await tablet.write(async (scope) => {
+      for (let index = 0; index < MAX_BATCH_RECORD_COUNT; index += 1) await insertTransaction(scope);
+      await insertTransaction(scope, { fieldId: (await insertField(scope, { name: 'Airport' })).id });
+    });
+    await removeMember();
+    tablet.services.network.setOnline(true);
+    await syncDevices(tablet, owner);
+    expect(owner.getCatalog().fields).toMatchObject([{ name: 'Airport' }]);
+  });
+
   describe('that removes an offline member', () => {
     beforeEach(async () => {
       await joinTeam(false);
       tablet.services.network.setOnline(false);
       await recordLoad(tablet, 'before');
-      await owner.api.callRoute('removeMember', { params: { uid: tablet.session.getState().account.uid } });
+      await removeMember();
       await recordLoad(tablet, 'after');
       tablet.services.network.setOnline(true);
       await syncDevices(tablet);

@@ -30,7 +30,8 @@ const deviceStatusSchema = z.object({
   access: z.enum(['full', 'readOnly', 'otherBackupDevice', 'noLicense', 'membershipEnded']),
   /**
    * When this device lost access. It can still push transactions that the server does not have and whose recordedAt
-   * is not later. Null while it has access, and when it never had any.
+   * is not later, with the new list items and carts that they reference. Null while it has access, and when it never
+   * had any.
    */
   accessEndedAt: timestampSchema.nullable(),
   /** The user's current farm, when this session is still bound to another one. */

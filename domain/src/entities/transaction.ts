@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { moisturePctSchema } from '../moisture';
 import { calibrationFactorSchema } from './cart';
 import { idSchema, MAX_LOAD_WEIGHT_LB, noteSchema, syncedRecordSchema, timestampSchema } from './common';
+import { LIST_ID_KEYS } from './lists';
 
 const MAX_WEIGHT_CURVE_POINT_COUNT = 60;
 /** One point per 2–4 s of a full unload shows its pauses. The curve is most of a record's compressed size. */
@@ -45,6 +46,14 @@ export const transactionSchema = syncedRecordSchema.extend({
   partsWeightLb: z.number().nullable(),
 });
 export type Transaction = z.infer<typeof transactionSchema>;
+
+/** The transaction property that references each entity with a name. */
+export const LOAD_REFERENCE_KEYS = { ...LIST_ID_KEYS, carts: 'cartId' } as const;
+type LoadReferenceName = keyof typeof LOAD_REFERENCE_KEYS;
+
+export function isLoadReferenceName(entityName: string): entityName is LoadReferenceName {
+  return entityName in LOAD_REFERENCE_KEYS;
+}
 
 /** Every optional transaction property at its empty value. */
 export const EMPTY_TRANSACTION_DETAILS = {

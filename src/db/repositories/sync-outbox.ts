@@ -3,6 +3,7 @@ import type { RecordBatch } from '@cartload/domain/api/sync';
 import { OLDEST_TIMESTAMP, type SyncedRecord } from '@cartload/domain/entities/common';
 import { LIST_ID_KEYS, LIST_NAMES } from '@cartload/domain/entities/lists';
 import { ENTITY_NAMES, type EntityName, type EntityRecords } from '@cartload/domain/entities/registry';
+import { isLoadReferenceName, LOAD_REFERENCE_KEYS, type Transaction } from '@cartload/domain/entities/transaction';
 
 import type { FarmScope } from '../farm-scope';
 import type { SyncState } from '../schema';
@@ -111,6 +112,19 @@ export async function retryRejectedRecords({ driver, farmId }: FarmScope): Promi
     await driver.executeQuery(
       `UPDATE ${tableName} SET sync_state = 'pending' WHERE farm_id = ? AND ${IS_UNSYNCED} AND sync_state <> 'pending'`,
       [farmId],
+    );
+  }
+}
+
+/** Queues the list items and carts that the server refused before it had storedLoads, which reference them. */
+export async function retryReferencedRecords(scope: FarmScope, storedLoads: Transaction[]): Promise<void> {
+  const entityNames = await listEntitiesInState(scope, 'accessEnded');
+  for (const entityName of entityNames.filter(isLoadReferenceName)) {
+    const ids = storedLoads.map((load) => load[LOAD_REFERENCE_KEYS[entityName]]);
+    await scope.driver.executeQuery(
+      `UPDATE ${TABLE_LAYOUTS[entityName].tableName} SET sync_state = 'pending'
+        WHERE farm_id = ? AND sync_state = 'accessEnded' AND id IN (SELECT value FROM json_each(?))`,
+      [scope.farmId, JSON.stringify(ids)],
     );
   }
 }

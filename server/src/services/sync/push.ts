@@ -6,6 +6,7 @@ import type { Queries, Store } from '../../store/store';
 import { loadCaller, type Caller } from '../access';
 import { ApiError } from '../api-error';
 import { trackBackupDevice } from '../devices';
+import { listCreatableIds } from './ended-access';
 import { openRecordWriter } from './record-writer';
 import { findRecordsById, getJsonByteCount, type AnyRecord } from './records';
 import { resolveConflict } from './resolve-conflict';
@@ -40,14 +41,21 @@ async function resolveBatch(
   });
 }
 
-function canWrite({ access, accessEndedAt }: Caller, { pushed, stored }: Resolution): boolean {
-  if (access === 'full') return true;
-  const isNewTransaction = 'recordedAt' in pushed && !stored;
-  return isNewTransaction && accessEndedAt !== null && pushed.recordedAt <= accessEndedAt;
+/** Separates the changes that caller may write from the rest. */
+async function partitionByAccess(
+  queries: Queries,
+  caller: Caller,
+  entityName: EntityName,
+  changes: Resolution[],
+): Promise<[allowed: Resolution[], refused: Resolution[]]> {
+  if (caller.access === 'full') return [changes, []];
+  const newRecords = changes.filter(({ stored }) => !stored).map(({ pushed }) => pushed);
+  const creatableIds = await listCreatableIds(queries, caller, entityName, newRecords);
+  return partition(changes, ({ pushed }) => creatableIds.includes(pushed.id));
 }
 
 function createAccessRejection({ entityName, pushed }: Resolution): Rejection {
-  const message = 'Only new transactions with recordedAt up to device.accessEndedAt are accepted';
+  const message = 'Only new transactions with recordedAt up to device.accessEndedAt, and their new items, are accepted';
   return { entityName, id: pushed.id, reason: 'accessEnded', message };
 }
 
@@ -68,10 +76,14 @@ async function mergeBatches(queries: Queries, caller: Caller, batches: EntityBat
   const rejections: Rejection[] = [];
   const writtenRecords = new Map<EntityName, AnyRecord[]>();
 
-  for (const batch of batches) {
+  // Without access, the stored transactions decide which other records are accepted.
+  const orderedBatches =
+    caller.access === 'full' ? batches : partition(batches, ({ entityName }) => entityName === 'transactions').flat();
+
+  for (const batch of orderedBatches) {
     const batchResolutions = await resolveBatch(queries, farmId, batch);
     const changes = batchResolutions.filter(({ winner, stored }) => winner !== stored);
-    const [allowed, refused] = partition(changes, (change) => canWrite(caller, change));
+    const [allowed, refused] = await partitionByAccess(queries, caller, batch.entityName, changes);
     const records = allowed.map(({ winner }) => winner);
     await writer.writeRecords(batch.entityName, records);
     writtenRecords.set(batch.entityName, records);
