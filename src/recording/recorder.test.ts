@@ -1,7 +1,7 @@
 import { activateFarm } from '@/db/repositories/active-farm';
 import { createDeviceCart } from '@/db/repositories/carts';
 import { switchActiveFarm } from '@/db/repositories/farm-moves';
-import { listRecords, updateRecord } from '@/db/repositories/records';
+import { updateRecord } from '@/db/repositories/records';
 
 import { DEFAULT_POSITION } from '../../dev/services/fake-location';
 import { MANUAL_SCALE } from '../../dev/services/fake-scale';
@@ -188,9 +188,9 @@ describe('a change of the active farm', () => {
   });
 
   test.each([
-    ['other-farm', { sourceFarmId: 'local', includesSettings: true }],
-    ['local', null],
-  ])('saves a pending unload in farm %s when the copied records are %j', async (farmId, recordCopy) => {
+    ['red', { sourceFarmId: 'local', includesSettings: true }],
+    [null, null],
+  ])('saves a pending unload there with truckId %s when the copied records are %j', async (truckId, recordCopy) => {
     const cart = await startTestCart({ seed: seedTwoTrucks, preferences: { currentTruckId: 'red' } });
     cart.services.sqlDriver.isDiskFull = true;
     await cart.settleAt(2000);
@@ -198,7 +198,6 @@ describe('a change of the active farm', () => {
     await cart.write((scope) => switchActiveFarm(scope, cart.runtime.deviceId, 'other-farm', recordCopy));
     await advanceTime(SETTLE_MS);
 
-    const unloads = await cart.write((scope) => listRecords({ ...scope, farmId }, 'transactions'));
-    expect(unloads).toMatchObject([{ weightLb: 28_000, truckId: 'red' }]);
+    expect(await cart.listUnloads()).toMatchObject([{ farmId: 'other-farm', weightLb: 28_000, truckId }]);
   });
 });

@@ -39,12 +39,14 @@ export interface RecordingJournal {
 }
 
 interface JournalDependencies {
+  deviceId: string;
   database: Database;
   farmData: FarmData;
   services: Pick<Services, 'createId' | 'location' | 'preferenceStorage'>;
 }
 
 export async function openRecordingJournal({
+  deviceId,
   database,
   farmData,
   services,
@@ -82,7 +84,7 @@ export async function openRecordingJournal({
       await database.write((connection) => storedState.set(connection, snapshot));
     } else {
       await farmData.write(async (scope) => {
-        for (const unload of unloads) await insertUnload(scope, unload);
+        for (const unload of unloads) await insertUnload(scope, deviceId, unload);
         for (const { unload, position } of positions) await attachPosition(scope, unload, position);
         await storedState.set(scope, snapshot);
       });

@@ -6,10 +6,10 @@ import { createHttpClient } from '@/sync/http-client';
 import { openSessionManager } from '@/sync/session-manager';
 import type { SessionState } from '@/sync/session-state';
 import { createSignInFlow, type SignInFlow } from '@/sync/sign-in';
+import type { SyncDevice } from '@/sync/sync-device';
 import { startSyncEngine, type SyncEngine } from '@/sync/sync-engine';
 import { createTokenStore } from '@/sync/token-store';
 
-import type { CoreRuntime } from './core-runtime';
 import type { RuntimePart } from './runtime-part';
 
 export interface AccountRuntime {
@@ -21,7 +21,7 @@ export interface AccountRuntime {
 }
 
 /** Waits for no request, so a slow server never delays recording. */
-export async function startAccountRuntime(runtime: CoreRuntime): Promise<RuntimePart<AccountRuntime>> {
+export async function startAccountRuntime(runtime: SyncDevice): Promise<RuntimePart<AccountRuntime>> {
   const sessionManager = await openSessionManager(runtime);
   const tokenStore = createTokenStore(runtime.services);
   const http = createHttpClient(runtime.services);

@@ -28,9 +28,9 @@ export async function startAppRuntime(services: Services): Promise<AppRuntime> {
 
   try {
     const core = await openCoreRuntime(services);
-    const account = registerPart(await startAccountRuntime(core));
     const scale = registerPart(await startScaleRuntime(core));
     const recording = registerPart(await startRecordingRuntime({ ...core, ...scale }));
+    const account = registerPart(await startAccountRuntime({ ...core, ...recording }));
     const team = registerPart(await startTeamRuntime({ ...core, ...recording, ...account }));
     return { ...core, ...account, ...scale, ...recording, ...team, stop: stopParts };
   } catch (error) {

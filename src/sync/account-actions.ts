@@ -1,6 +1,8 @@
 import type { Account } from '@cartload/domain/api/account';
 import { noop } from 'es-toolkit';
 
+import { isOtherFarm } from '@/db/repositories/active-farm';
+
 import { isRecordMoveRequested } from './account-farm';
 import type { ApiClient } from './api-client';
 import { ApiError } from './api-error';
@@ -38,9 +40,16 @@ interface Dependencies {
 }
 
 export function createAccountActions(
-  { services, database }: SyncDevice,
+  { services, database, farmData, recorder }: SyncDevice,
   { sessionManager, tokenStore, http, api, engine }: Dependencies,
 ): AccountActions {
+  function requireAnsweredPrompts(): void {
+    const farmId = farmData.catalog.getState().farm.id;
+    if (recorder.state.getState().recoveryPrompts.some(({ context }) => !isOtherFarm(context.farmId, farmId))) {
+      throw new ApiError('promptUnanswered', `A recovery prompt of farm ${farmId} is open`);
+    }
+  }
+
   async function changeMembership(requestChange: () => Promise<Account>): Promise<void> {
     // Afterwards the previous farm may no longer accept this device's edits.
     if (!(await engine.syncNow())) throw new ApiError('unreachable', 'The sync before a change of farm failed');
@@ -82,11 +91,16 @@ export function createAccountActions(
 
     joinTeam: (code, { shouldMoveRecords }) =>
       changeMembership(async () => {
+        if (!shouldMoveRecords) requireAnsweredPrompts();
         await database.write((connection) => isRecordMoveRequested.set(connection, shouldMoveRecords || null));
         return api.callRoute('joinTeam', { body: { code } });
       }),
 
-    leaveTeam: () => changeMembership(() => api.callRoute('leaveTeam', {})),
+    leaveTeam: () =>
+      changeMembership(() => {
+        requireAnsweredPrompts();
+        return api.callRoute('leaveTeam', {});
+      }),
 
     signOut: () =>
       engine.interruptSync(async () => {

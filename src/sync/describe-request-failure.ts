@@ -4,6 +4,7 @@ import { getApiErrorCode, type ApiErrorCode } from './api-error';
 
 const FAILURE_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   unreachable: 'Cartload couldn’t reach its server. Check your connection and try again.',
+  promptUnanswered: 'Cart is asking about an unload. Answer that first, so that the load stays with this farm.',
   rateLimited: 'There were too many tries. Wait a while and try again.',
   ownerRequired: 'Only the team’s owner can do that.',
   teamPlanRequired: `Team needs ${MIN_TEAM_LICENSE_COUNT} or more Pro licenses.`,

@@ -15,7 +15,7 @@ import { hasPushableRecords, pushPendingRecords } from './push';
  * during a long restore. The cycle can be aborted at any request without losing a record.
  */
 export async function runSyncCycle(context: CycleContext): Promise<void> {
-  const { api, database, sessionManager, signal } = context;
+  const { database } = context;
   const pullPage = createPagePuller(context);
   const isFarmChangePending = () => requireAccount(context).device.nextFarmId !== null;
 
@@ -25,10 +25,7 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
   let hasMorePages: boolean;
   do {
     if (await hasPushableRecords(context)) await pushPendingRecords(context).catch(ignoreOutdatedAccountError);
-    // A record that became pending during the push could not be uploaded after the switch.
-    if (isFarmChangePending() && !(await hasPushableRecords(context))) {
-      await sessionManager.updateAccount(await api.callRoute('switchFarm', { signal }));
-    }
+    if (isFarmChangePending()) await switchFarmIfUploaded(context);
     hasMorePages = await pullPage();
     if (!hasMorePages) {
       await resolveCartNames(context);
@@ -41,6 +38,15 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
     await isRecordMoveRequested.set(connection, null);
     if (canReadFarm(requireAccount(context).device)) await storedLastSyncedAt.set(connection, new Date().toISOString());
   });
+}
+
+/** After the switch, nothing can be uploaded to the current farm. */
+async function switchFarmIfUploaded(context: CycleContext): Promise<void> {
+  const { api, recorder, sessionManager, signal } = context;
+  if (await hasPushableRecords(context)) return;
+  // The write that saves these unloads starts another cycle.
+  if (recorder.writeStatus.getState().unsavedUnloads.length > 0) throw new Error('unsavedUnloads is not empty');
+  await sessionManager.updateAccount(await api.callRoute('switchFarm', { signal }));
 }
 
 /** These errors mean that the stored Account is outdated, which the following pull corrects. */

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { activateFarm } from '@/db/repositories/active-farm';
 import { switchActiveFarm } from '@/db/repositories/farm-moves';
 import { countOtherFarmUnsyncedLoads } from '@/db/repositories/sync-outbox';
 
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { DEFAULT_POSITION } from '../../dev/services/fake-location';
-import { insertTruck } from '../support/records';
 import { advanceTime, chooseOption, enterText, openTab, pressButton } from '../support/screens/interactions';
 import { renderApp } from '../support/screens/render-app';
 import { renderConnectedCart } from '../support/screens/render-cart';
@@ -189,11 +189,17 @@ describe('a link that drops during an unload', () => {
     expect(screen.getByText(/≈ marks an estimate/)).toBeOnTheScreen();
   });
 
-  test('Undo removes an unload that was added to the previous farm', async () => {
-    const seed = (scope) => insertTruck(scope, { id: 'red' });
-    const { runtime, write } = await showRecoveryPrompt({ seed, preferences: { currentTruckId: 'red' } });
+  test('names the farm that gets the load after a change of farm', async () => {
+    const { runtime, write } = await showRecoveryPrompt({ seed: (scope) => activateFarm(scope, 'own-farm') });
     await write((scope) => switchActiveFarm(scope, runtime.deviceId, 'team-farm', null));
+
+    expect(screen.getByText(/The load would be added to My farm/)).toBeOnTheScreen();
+  });
+
+  test('Undo removes an unload that was added to the previous farm', async () => {
+    const { runtime, write } = await showRecoveryPrompt();
     await pressButton('Add unload');
+    await write((scope) => switchActiveFarm(scope, runtime.deviceId, 'team-farm', null));
     await pressButton('Undo');
 
     expect(await runtime.farmData.read(countOtherFarmUnsyncedLoads)).toBe(0);

@@ -4,6 +4,7 @@ import type { EntityName } from '@cartload/domain/entities/registry';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 
 import { listRecords } from '@/db/repositories/records';
+import { openRecordingJournal } from '@/recording/recording-journal';
 import { startAccountRuntime } from '@/runtime/account-runtime';
 import { openCoreRuntime } from '@/runtime/core-runtime';
 import type { Fetch } from '@/services/account-services';
@@ -72,7 +73,7 @@ const stopFunctions = new Map<DeviceServices, () => Promise<void>>();
 export async function startDevice(services: DeviceServices) {
   await stopFunctions.get(services)?.();
   const core = await openCoreRuntime(services);
-  const { members, stop } = await startAccountRuntime(core);
+  const { members, stop } = await startAccountRuntime({ ...core, recorder: await openRecordingJournal(core) });
   stopFunctions.set(services, stop);
 
   return {

@@ -43,6 +43,6 @@ export const errorResponseSchema = z.object({
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /** True for the errors that the Upgrade screen resolves. */
-export function isPlanErrorCode(code: ErrorCode): boolean {
+export function isPlanErrorCode(code: string): boolean {
   return code === 'proRequired' || code === 'teamPlanRequired';
 }

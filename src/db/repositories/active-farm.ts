@@ -10,6 +10,11 @@ export const LOCAL_FARM_ID = 'local';
 
 const activeFarmId = defineDeviceValue<string>('activeFarmId');
 
+/** False also for LOCAL_FARM_ID, whose records join the first account's farm. */
+export function isOtherFarm(farmId: string, currentFarmId: string): boolean {
+  return farmId !== currentFarmId && farmId !== LOCAL_FARM_ID;
+}
+
 export async function getActiveFarmId(connection: Connection): Promise<string> {
   return (await activeFarmId.get(connection)) ?? LOCAL_FARM_ID;
 }

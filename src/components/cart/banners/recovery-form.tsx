@@ -9,6 +9,7 @@ import { Grid } from '@/components/ui/grid';
 import { TextInput } from '@/components/ui/text-input';
 import { useConfirmation } from '@/context/confirmation-context';
 import { useRuntime } from '@/context/runtime-context';
+import { isOtherFarm } from '@/db/repositories/active-farm';
 import { findById, getTestWeightLbPerBu } from '@/db/repositories/catalog';
 import { useCatalog } from '@/hooks/use-catalog';
 import { usePreference } from '@/hooks/use-preferences';
@@ -34,9 +35,9 @@ function buildQuestion({ cause, isPartial }: RecoveryPrompt, weight: string): st
 export function RecoveryForm({ prompt, laterPromptCount }: { prompt: RecoveryPrompt; laterPromptCount: number }) {
   const { recorder, services } = useRuntime();
   const requestConfirmation = useConfirmation();
-  const { fields, crops, trucks, destinations } = useCatalog();
+  const { farm, fields, crops, trucks, destinations } = useCatalog();
   const [preferredUnit] = usePreference('unit');
-  const { selection } = prompt.context;
+  const { farmId, selection } = prompt.context;
   const testWeightLbPerBu = getTestWeightLbPerBu(crops, selection.cropId);
   const unit = getWeightInputUnit(preferredUnit, testWeightLbPerBu);
   const weight = formatWeight(prompt.weightLb, unit, testWeightLbPerBu);
@@ -71,9 +72,12 @@ export function RecoveryForm({ prompt, laterPromptCount }: { prompt: RecoveryPro
     findById(destinations, selection.destinationId)?.name,
     laterPromptCount > 0 && `${laterPromptCount} more to check`,
   );
+  const farmNotice = isOtherFarm(farmId, farm.id)
+    ? `\nThis device was on another farm then. The load would be added to ${farm.name}.`
+    : '';
 
   return (
-    <Banner tone="warning" icon="scale-unbalanced" title={buildQuestion(prompt, weight)} message={details}>
+    <Banner tone="warning" icon="scale-unbalanced" title={buildQuestion(prompt, weight)} message={details + farmNotice}>
       <TextInput
         label="Unload weight"
         isNumeric
