@@ -8,11 +8,11 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useRuntime } from '@/context/runtime-context';
 import { useToast } from '@/context/toast-context';
-import { saveTruckEmptiedAt } from '@/db/repositories/truck-loads';
+import { saveTruckCutoff } from '@/db/repositories/truck-loads';
 import { useFarmMutation } from '@/hooks/use-farm-data';
 import { useCabWeightFormatter } from '@/hooks/use-recorder';
 import { formatNumber } from '@/lib/format-number';
-import { getEmptiedAt } from '@/recording/truck/truck-fill';
+import { getEmptyTruckCutoff } from '@/recording/truck/truck-fill';
 
 import { TruckQuestion } from './truck-question';
 
@@ -20,7 +20,7 @@ export function TruckFillCard() {
   const fill = useStore(useRuntime().truckGauge.fill);
   const showToast = useToast();
   const formatCabWeight = useCabWeightFormatter();
-  const saveEmptiedAt = useFarmMutation(saveTruckEmptiedAt);
+  const saveCutoff = useFarmMutation(saveTruckCutoff);
   if (!fill) return null;
 
   const { truckName, storedLoad, loadedLb, capacityLb, question } = fill;
@@ -28,11 +28,10 @@ export function TruckFillCard() {
   const isOverCapacity = fraction > 1;
 
   const emptyTruck = () => {
-    const action = { label: 'Undo', onPress: () => saveEmptiedAt.mutate(storedLoad) };
-    saveEmptiedAt.mutate(
-      { truckId: storedLoad.truckId, emptiedAt: getEmptiedAt(fill) },
-      { onSuccess: () => showToast({ message: `${truckName} marked empty`, action }) },
-    );
+    const action = { label: 'Undo', onPress: () => saveCutoff.mutate(storedLoad) };
+    saveCutoff.mutate(getEmptyTruckCutoff(fill), {
+      onSuccess: () => showToast({ message: `${truckName} marked empty`, action }),
+    });
   };
 
   return (

@@ -2,7 +2,8 @@ import { DAY_MS } from '@cartload/domain/durations';
 
 import { insertTransaction, openTestFarmData } from '../../../tests/support/records';
 import { splitTransaction } from './loads';
-import { getTruckLoad, saveTruckEmptiedAt } from './truck-loads';
+import { upsertRecord } from './records';
+import { getTruckLoad } from './truck-loads';
 
 async function getRedTruckWeightLb(mutation) {
   const farmData = await openTestFarmData();
@@ -16,7 +17,8 @@ test('excludes a part that was split off to another truck', async () => {
   expect(await getRedTruckWeightLb(splitLoad)).toBe(20_000);
 });
 
-test('an emptiedAt from a clock that was a day ahead hides no load', async () => {
+test('an emptiedAt from a device whose clock is a day ahead hides no load', async () => {
   const emptiedAt = new Date(Date.now() + DAY_MS).toISOString();
-  expect(await getRedTruckWeightLb((scope) => saveTruckEmptiedAt(scope, { truckId: 'red', emptiedAt }))).toBe(28_000);
+  const saveStatus = (scope) => upsertRecord(scope, 'truckStatuses', 'red', { truckId: 'red', emptiedAt });
+  expect(await getRedTruckWeightLb(saveStatus)).toBe(28_000);
 });

@@ -1,4 +1,4 @@
-import type { TruckLoad } from '@/db/repositories/truck-loads';
+import type { TruckCutoff, TruckLoad } from '@/db/repositories/truck-loads';
 
 export interface EmptyTruckQuestion {
   askedAtMs: number;
@@ -16,9 +16,11 @@ export interface TruckFill {
   question: EmptyTruckQuestion | null;
 }
 
-/** Returns the time to store when the operator says that the truck is empty. A late answer keeps the later grain. */
-export function getEmptiedAt({ question, storedLoad }: TruckFill): string {
+/** Returns what to store when the operator says that the truck is empty. A late answer keeps the later grain. */
+export function getEmptyTruckCutoff({ question, storedLoad }: TruckFill): TruckCutoff {
+  const { truckId, lastLoadedAtMs, emptiedLoadIds, futureLoadIds } = storedLoad;
   // lastLoadedAtMs is later than now when another cart's clock is ahead.
-  const afterEveryLoadMs = Math.max(Date.now(), storedLoad.lastLoadedAtMs ?? 0);
-  return new Date(question?.hasLaterGrain ? question.askedAtMs : afterEveryLoadMs).toISOString();
+  const afterEveryLoadMs = Math.max(Date.now(), lastLoadedAtMs ?? 0);
+  const emptiedAt = new Date(question?.hasLaterGrain ? question.askedAtMs : afterEveryLoadMs).toISOString();
+  return { truckId, emptiedAt, emptiedLoadIds: [...emptiedLoadIds, ...futureLoadIds] };
 }

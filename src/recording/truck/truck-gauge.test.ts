@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@cartload/domain/durations';
 
-import { saveTruckEmptiedAt } from '@/db/repositories/truck-loads';
+import { saveTruckCutoff } from '@/db/repositories/truck-loads';
 
 import { advanceTime, startTestCart } from '../../../tests/support/recording';
 import { insertTransaction, insertTruck } from '../../../tests/support/records';
 import { SETTLE_MS } from '../../../tests/support/scale';
-import { getEmptiedAt } from './truck-fill';
+import { getEmptyTruckCutoff } from './truck-fill';
 
 const FLOW_LB_PER_SECOND = 900;
 
@@ -19,10 +19,19 @@ async function startCartWithTruck({ capacityLb = 27_000, preferences = {}, setti
   const getFill = () => cart.runtime.truckGauge.fill.getState();
 
   async function emptyTruck() {
-    await cart.write((scope) => saveTruckEmptiedAt(scope, { truckId: 'red', emptiedAt: getEmptiedAt(getFill()) }));
+    await cart.write((scope) => saveTruckCutoff(scope, getEmptyTruckCutoff(getFill())));
     await advanceTime(0);
   }
   return { cart, getFill, emptyTruck, alarm: cart.services.alarm };
+}
+
+async function reselectLoadedTruck() {
+  const context = await startCartWithTruck();
+  await context.cart.unloadGrain(10_000);
+  context.cart.setPreferences({ currentTruckId: null });
+  context.cart.setPreferences({ currentTruckId: 'red' });
+  await advanceTime(1000);
+  return context;
 }
 
 describe('the load', () => {
@@ -69,6 +78,51 @@ describe('the load', () => {
   });
 });
 
+describe('after the clock is set back', () => {
+  async function setClockBack(durationMs = 5 * MINUTE_MS) {
+    jest.setSystemTime(Date.now() - durationMs);
+    await advanceTime(SETTLE_MS);
+  }
+
+  test('the truck keeps its earlier load', async () => {
+    const { cart, getFill } = await startCartWithTruck();
+    await cart.unloadGrain(10_000);
+    await setClockBack();
+    await cart.unloadGrain(6000);
+    expect(getFill().loadedLb).toBe(16_000);
+  });
+
+  test.each([1, 5])('by %i min, only the loads after the last Empty count', async (minuteCount) => {
+    const { cart, getFill, emptyTruck } = await startCartWithTruck();
+    await cart.unloadGrain(10_000);
+    await emptyTruck();
+    await cart.unloadGrain(3000);
+    await setClockBack(minuteCount * MINUTE_MS);
+    await cart.unloadGrain(6000);
+    expect(getFill().loadedLb).toBe(9000);
+  });
+
+  test('an emptied load does not return when its time comes again', async () => {
+    const { cart, getFill, emptyTruck } = await startCartWithTruck();
+    await cart.unloadGrain(10_000);
+    await setClockBack();
+    await emptyTruck();
+    await cart.unloadGrain(6000);
+    jest.setSystemTime(Date.now() + 6 * MINUTE_MS);
+    await cart.restartApp();
+    await advanceTime(SETTLE_MS);
+    expect(getFill().loadedLb).toBe(6000);
+  });
+
+  test('a late answer that the truck was empty keeps only the later unload', async () => {
+    const { cart, getFill, emptyTruck } = await reselectLoadedTruck();
+    await setClockBack();
+    await cart.unloadGrain(6000);
+    await emptyTruck();
+    expect(getFill().loadedLb).toBe(6000);
+  });
+});
+
 describe('the alarm', () => {
   test.each(['auto', 'manual'])('sounds once 5 s before full and once at full in %s mode', async (unloadMode) => {
     const { cart, alarm } = await startCartWithTruck({ settings: { unloadMode } });
@@ -112,15 +166,6 @@ describe('the question whether the truck is empty', () => {
     await advanceTime(0.5 * MINUTE_MS);
     expect(getFill()).toMatchObject({ loadedLb: 10_000, question: { hasLaterGrain: false } });
   });
-
-  async function reselectLoadedTruck() {
-    const context = await startCartWithTruck();
-    await context.cart.unloadGrain(10_000);
-    context.cart.setPreferences({ currentTruckId: null });
-    context.cart.setPreferences({ currentTruckId: 'red' });
-    await advanceTime(1000);
-    return context;
-  }
 
   test('opens when a loaded truck is selected again', async () => {
     const { getFill } = await reselectLoadedTruck();

@@ -4,10 +4,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FarmData } from '@/db/farm-data';
 import { findById } from '@/db/repositories/catalog';
-import { getTruckLoad, type TruckLoad } from '@/db/repositories/truck-loads';
+import { getTruckLoad, rewindTruckCutoff, type TruckLoad } from '@/db/repositories/truck-loads';
 import type { AlarmKind } from '@/services/alarm';
 
-import type { LiveUnload } from '../live-state';
+import type { LiveState, LiveUnload } from '../live-state';
 import type { Recorder } from '../recorder';
 import { createTruckAlarm } from './truck-alarm';
 import type { TruckFill } from './truck-fill';
@@ -104,6 +104,7 @@ export function startTruckGauge(
     }
     storedLoad = load;
     updateFill();
+    if (Date.parse(load.emptiedAt) > Date.now()) await farmData.write((scope) => rewindTruckCutoff(scope, truckId));
   }
 
   function refreshTruck(): void {
@@ -112,8 +113,17 @@ export function startTruckGauge(
     readStoredLoad(truck.id).catch((error: unknown) => console.warn('Reading the truck load failed', error));
   }
 
+  function handleLiveChange(live: LiveState, previous: LiveState): void {
+    const isClockSetBack = live.timeMs < previous.timeMs;
+    if (isClockSetBack) {
+      askedAtMs &&= Math.min(askedAtMs, live.timeMs);
+      refreshTruck();
+    }
+    updateFill();
+  }
+
   const unsubscribers = [
-    recorder.live.subscribe(updateFill),
+    recorder.live.subscribe(handleLiveChange),
     farmData.onChange(refreshTruck),
     recorder.setup.subscribe(({ selection }, previous) => {
       if (selection.truckId === previous.selection.truckId) return;
