@@ -7,13 +7,13 @@ import { saveTransfer, setTransferDeleted } from '@/db/repositories/transfers';
 
 import { useFarmMutation, useFarmQuery } from './use-farm-data';
 
-/** Null for a missing or deleted transfer. Not cached, because a form takes its initial values from the first result. */
+/** The transfer may be deleted. Not cached, because a form takes its initial values from the first result. */
 export function useTransferWithBalances(id: string) {
   return useFarmQuery(
     ['transfer', id],
     async (scope) => {
       const transfer = await findRecord(scope, 'transfers', id);
-      return transfer && !transfer.deleted ? { transfer, balances: await listCropBalances(scope) } : null;
+      return transfer && { transfer, balances: await listCropBalances(scope) };
     },
     { gcTime: 0 },
   );

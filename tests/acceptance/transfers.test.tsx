@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setTransferDeleted } from '@/db/repositories/transfers';
+
 import { insertDestination, insertTransaction, insertTransfer } from '../support/records';
 import { advanceTime, chooseOption, enterText, pickDate, pressButton } from '../support/screens/interactions';
 import { renderApp } from '../support/screens/render-app';
@@ -27,7 +29,12 @@ async function openNewSale(amountText) {
 async function openStoredTransfer(unit = 'lb') {
   async function seedTransfer(scope) {
     await seedBinWith10000Lb(scope);
-    await insertTransfer(scope, { fromDestinationId: 'bin', toDestinationId: 'elevator', cropId: 'crop-corn' });
+    await insertTransfer(scope, {
+      id: 'move',
+      fromDestinationId: 'bin',
+      toDestinationId: 'elevator',
+      cropId: 'crop-corn',
+    });
   }
   const app = await renderApp({ initialUrl: '/destinations/bin', seed: seedTransfer, preferences: { unit } });
   await pressButton(/To Elevator B/);
@@ -133,4 +140,12 @@ test('deleting a transfer returns its amount, and Undo takes it again', async ()
   expect(await screen.findByText('10,000 lb')).toBeOnTheScreen();
   await pressButton('Undo');
   expect(await screen.findByText('6,000 lb')).toBeOnTheScreen();
+});
+
+test('a transfer that another device deletes during an edit is restored with the typed amount', async () => {
+  const { write, listRecords } = await openStoredTransfer();
+  await enterText('Amount', '9000');
+  await write((scope) => setTransferDeleted(scope, { id: 'move', deleted: true }));
+  await pressButton('Save and restore');
+  expect(await listRecords('transfers')).toMatchObject([{ amountLb: 9000 }]);
 });

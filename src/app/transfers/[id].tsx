@@ -33,7 +33,7 @@ export default function TransferScreen() {
     <Screen title="Transfer" isNarrow>
       <QueryView query={transferQuery}>
         {(data) =>
-          data ? (
+          data && !data.transfer.deleted ? (
             <TransferSummary transfer={data.transfer} />
           ) : (
             <NotFoundView icon="swap-horizontal" title="Transfer not found" />

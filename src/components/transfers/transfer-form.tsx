@@ -2,6 +2,7 @@ import type { Transfer } from '@cartload/domain/entities/transfer';
 
 import { DateTimeInput } from '@/components/forms/date-time-input';
 import { FormInput } from '@/components/forms/form-input';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Grid } from '@/components/ui/grid';
 import { IconButton } from '@/components/ui/icon-button';
@@ -31,6 +32,11 @@ interface TransferFormProps {
   balances: CropBalance[];
 }
 
+function getSaveLabel(transfer: Transfer | null): string {
+  if (!transfer) return 'Save transfer';
+  return transfer.deleted ? 'Save and restore' : 'Save changes';
+}
+
 export function TransferForm({ transfer, initialDraft, balances }: TransferFormProps) {
   const showToast = useToast();
   const form = useTransferForm(initialDraft);
@@ -38,11 +44,12 @@ export function TransferForm({ transfer, initialDraft, balances }: TransferFormP
   const closeForm = useFormExit(form.isDirty);
   const saveMutation = useSaveTransfer(transfer?.id ?? null);
   const deleteMutation = useSetTransferDeleted();
+  const liveTransfer = transfer?.deleted ? null : transfer;
   const timeProps = { value: new Date(draft.at), onChange: (date: Date) => changeDraft({ at: date.toISOString() }) };
 
   const submitForm = form.handleSubmit((values) => {
     // An unchanged record keeps its updatedAt, so it cannot overwrite an edit from another device.
-    if (transfer && !form.isDirty) closeForm();
+    if (liveTransfer && !form.isDirty) closeForm();
     else saveMutation.mutate(values, { onSuccess: closeForm });
   });
 
@@ -64,18 +71,30 @@ export function TransferForm({ transfer, initialDraft, balances }: TransferFormP
       title={transfer ? 'Edit transfer' : 'New transfer'}
       isNarrow
       actions={
-        transfer && (
-          <IconButton icon="trash-can-outline" label="Delete transfer" onPress={() => deleteTransfer(transfer.id)} />
+        liveTransfer && (
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete transfer"
+            onPress={() => deleteTransfer(liveTransfer.id)}
+          />
         )
       }
       footer={
         <Button
-          label={transfer ? 'Save changes' : 'Save transfer'}
+          label={getSaveLabel(transfer)}
           isBusy={saveMutation.isPending || saveMutation.isSuccess}
           onPress={submitForm}
         />
       }
     >
+      {transfer?.deleted && (
+        <Banner
+          tone="error"
+          icon="delete-outline"
+          title="This transfer is deleted"
+          message="It does not count in any balance."
+        />
+      )}
       <SegmentedControl
         label="Kind of transfer"
         options={KIND_OPTIONS}
@@ -84,7 +103,7 @@ export function TransferForm({ transfer, initialDraft, balances }: TransferFormP
       />
       <TransferSelectors form={form} balances={balances} />
       <AmountInput form={form} />
-      <SourceBalance form={form} availableLb={getAvailableLb(draft, balances, transfer)} />
+      <SourceBalance form={form} availableLb={getAvailableLb(draft, balances, liveTransfer)} />
       <Grid columnCount={2}>
         <DateTimeInput label="Date" mode="date" {...timeProps} />
         <DateTimeInput label="Time" mode="time" {...timeProps} />
