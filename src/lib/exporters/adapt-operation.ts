@@ -23,7 +23,8 @@ export function createOperation(record: CsvTransaction, crop: Crop | null, catal
     id: { referenceId: id },
     name: loadNumber === null ? 'Load' : `Load ${loadNumber}`,
     operationTypeCode: 'HARVEST',
-    harvestLoadIdentifier: cart && loadNumber !== null ? `${cart.name} load ${loadNumber}` : getLoadId(record),
+    // A loadNumber can repeat after a takeover, and farm software would then merge two loads.
+    harvestLoadIdentifier: getLoadId(record),
     timeScopes: [{ dateContextCode: 'ACTUAL', start: recordedAt, end: recordedAt }],
     productIds: crop ? [getProductId(crop)] : undefined,
     deviceConfiguration: cart ? { deviceId: cart.id } : undefined,

@@ -55,6 +55,12 @@ test('gives the parts of a split load one identifier', async () => {
   expect(operations.map((operation) => operation.harvestLoadIdentifier)).toEqual(['load', 'load']);
 });
 
+test('gives two loads with the same cart and loadNumber different identifiers', async () => {
+  const { harvests, catalog } = await listTestHarvests(Array(2).fill({ cartId: 'cart', loadNumber: 42 }));
+  const json = await formatAdaptJson(harvests, { ...catalog, carts: [{ id: 'cart', name: 'Cart 1' }] });
+  expect(uniq(collectValues(JSON.parse(json), /^harvestLoadIdentifier$/))).toHaveLength(2);
+});
+
 test('exports every load when there is more than one page of them', async () => {
   expect(await exportOperations(Array(1001).fill({}))).toHaveLength(1001);
 });
