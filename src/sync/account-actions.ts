@@ -27,7 +27,7 @@ export interface AccountActions {
   leaveTeam(): Promise<void>;
   /** A phone keeps its records and needs no connection. The desktop site deletes its copy, unsent edits included. */
   signOut(): Promise<void>;
-  /** A phone keeps the user's own records, as records without an account. */
+  /** A member first syncs with the team. A phone keeps the user's own records, as records without an account. */
   deleteAccount(): Promise<void>;
 }
 
@@ -50,9 +50,13 @@ export function createAccountActions(
     }
   }
 
-  async function changeMembership(requestChange: () => Promise<Account>): Promise<void> {
-    // Afterwards the previous farm may no longer accept this device's edits.
+  /** Afterwards the previous farm may no longer accept this device's edits. */
+  async function syncBeforeFarmChange(): Promise<void> {
     if (!(await engine.syncNow())) throw new ApiError('unreachable', 'The sync before a change of farm failed');
+  }
+
+  async function changeMembership(requestChange: () => Promise<Account>): Promise<void> {
+    await syncBeforeFarmChange();
     await engine.interruptSync(async () => {
       await sessionManager.updateAccount(await requestChange());
     });
@@ -108,10 +112,12 @@ export function createAccountActions(
         await endSession('signOut');
       }),
 
-    deleteAccount: () =>
-      engine.interruptSync(async () => {
+    async deleteAccount() {
+      if (sessionManager.getAccount()?.role === 'member') await syncBeforeFarmChange();
+      await engine.interruptSync(async () => {
         await api.callRoute('deleteAccount', {});
         await endSession('accountDeleted');
-      }),
+      });
+    },
   };
 }

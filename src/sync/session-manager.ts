@@ -85,8 +85,9 @@ export async function openSessionManager(device: SyncDevice): Promise<SessionMan
       const previousAccount = getAccount();
       if (previousAccount?.uid !== account.uid || isEqual(previousAccount, account)) return;
       if (!hasSameHistory(previousAccount, account)) return startSession(account);
-      const hasRegainedAccess = previousAccount.device.access !== 'full' && account.device.access === 'full';
-      await saveSession({ ...session, lastAccount: account }, hasRegainedAccess ? retryRejectedRecords : undefined);
+      // Any change can allow more: the end of a membership without a license moves accessEndedAt forward.
+      const hasAccessChanged = previousAccount.device.access !== account.device.access;
+      await saveSession({ ...session, lastAccount: account }, hasAccessChanged ? retryRejectedRecords : undefined);
     },
 
     async startLocalSession() {

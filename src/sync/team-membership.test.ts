@@ -15,6 +15,7 @@ import {
 import { insertField, insertTransaction } from '../../tests/support/records';
 import {
   createConnectedServices,
+  dropRequest,
   dropResponse,
   interceptRequests,
   startDevice,
@@ -108,6 +109,37 @@ describe('a team', () => {
       ['own'],
       ['last', 'team'],
     ]);
+  });
+
+  test('is joined only after a load that is saved during the last push is backed up', async () => {
+    interceptRequests(tablet.services, '/team/join', (forwardRequest) =>
+      recordLoad(tablet, 'first').then(forwardRequest),
+    );
+    const removeInterceptor = interceptRequests(tablet.services, '/sync/push', (forwardRequest) => {
+      removeInterceptor();
+      return forwardRequest().finally(() => recordLoad(tablet, 'last'));
+    });
+    await joinTeam(false);
+    expect(await tablet.farmData.read(countOtherFarmUnsyncedLoads)).toBe(0);
+  });
+
+  test('keeps the waiting loads of a member who deletes the account', async () => {
+    await joinTeam(false);
+    const restoreRequests = interceptRequests(tablet.services, '/sync/push', dropRequest);
+    await recordLoad(tablet, 'last');
+    await tablet.sync.syncNow();
+    restoreRequests();
+    await tablet.accountActions.deleteAccount();
+    expect(await listServerLoadIds(fixture.app, ownerEmail)).toEqual(['last', 'team']);
+  });
+
+  test('receives the refused loads of a member without a license who leaves', async () => {
+    await joinTeam(false);
+    await grantLicenses(fixture.app, ownerEmail, 0);
+    await recordLoad(tablet, 'refused');
+    await syncDevices(tablet);
+    await tablet.accountActions.leaveTeam();
+    expect(await listServerLoadIds(fixture.app, ownerEmail)).toEqual(['refused', 'team']);
   });
 
   test('receives a removed member’s new field when its load is in a later batch', async () => {

@@ -46,7 +46,7 @@ export type PushRequest = z.infer<typeof pushRequestSchema>;
 const rejectionSchema = z.object({
   entityName: entityNameSchema,
   id: z.string(),
-  /** `invalid` needs an edit of the record. `accessEnded` can be sent again once Account.device.access is `full`. */
+  /** `invalid` needs an edit of the record. `accessEnded` can be sent again when Account.device.access changes. */
   reason: z.enum(['invalid', 'accessEnded']),
   /** Names the property and the rule. */
   message: z.string(),
