@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useRuntime } from '@/context/runtime-context';
 import { findById } from '@/db/repositories/catalog';
-import { saveFieldSeason } from '@/db/repositories/field-seasons';
+import { saveFieldCrop } from '@/db/repositories/field-seasons';
 
 import { useFarmMutation } from './use-farm-data';
 
@@ -25,8 +25,8 @@ interface OpenPicker {
 export function useSelectionPicker({ selection, seasonYear, onChange }: SelectionPickerOptions) {
   const { farmData } = useRuntime();
   const [picker, setPicker] = useState<OpenPicker | null>(null);
-  const saveFieldCrop = useFarmMutation((scope, { fieldId, cropId }: { fieldId: string; cropId: string }) =>
-    saveFieldSeason(scope, fieldId, seasonYear, { cropId }),
+  const saveCrop = useFarmMutation((scope, { fieldId, cropId }: { fieldId: string; cropId: string }) =>
+    saveFieldCrop(scope, fieldId, seasonYear, cropId),
   );
 
   function selectField(fieldId: string | null) {
@@ -41,7 +41,7 @@ export function useSelectionPicker({ selection, seasonYear, onChange }: Selectio
 
   function selectItem({ listName, fieldWithoutCrop }: OpenPicker, id: string | null) {
     if (listName === 'fields') return selectField(id);
-    if (fieldWithoutCrop && id !== null) saveFieldCrop.mutate({ fieldId: fieldWithoutCrop.id, cropId: id });
+    if (fieldWithoutCrop && id !== null) saveCrop.mutate({ fieldId: fieldWithoutCrop.id, cropId: id });
     onChange({ [LIST_ID_KEYS[listName]]: id });
     setPicker(null);
   }

@@ -4,6 +4,7 @@ import { MAX_BATCH_BYTE_COUNT } from '@cartload/domain/api/sync';
 import { keyBy, range } from 'es-toolkit';
 
 import { createDeviceCart, updateCartSettings } from '@/db/repositories/carts';
+import { saveFieldCrop, saveFieldSeason } from '@/db/repositories/field-seasons';
 import { updateRecord } from '@/db/repositories/records';
 
 import { loadDemoSeason } from '../../dev/demo/load-demo-season';
@@ -17,7 +18,7 @@ import {
   startDevice,
   syncDevices,
 } from '../../tests/support/sync';
-import { setUpSyncFixture, startProDevices } from '../../tests/support/sync-fixture';
+import { setUpSyncFixture, startProDevices, writeConcurrently } from '../../tests/support/sync-fixture';
 import { listServerRecords } from '../../tests/support/sync-server';
 
 const fixture = setUpSyncFixture();
@@ -182,6 +183,16 @@ test('a later rename on another device does not undo a calibration', async () =>
   await phone.write((scope) => updateRecord(scope, 'carts', cart.id, { name: 'Brent' }));
   await syncDevices(phone, tablet, phone);
   expect(phone.getCatalog().carts).toMatchObject([{ name: 'Brent', calibrationFactor: 1.02 }]);
+});
+
+test('naming a field’s crop for a load keeps the landlord that another device entered earlier', async () => {
+  await phone.write((scope) => insertField(scope, { id: 'north' }));
+  await syncDevices(phone, tablet);
+  await writeConcurrently(
+    [phone, (scope) => saveFieldSeason(scope, 'north', 2026, { landlordName: 'Ruth', landlordSharePct: 50 })],
+    [tablet, (scope) => saveFieldCrop(scope, 'north', 2026, 'crop-corn')],
+  );
+  expect(phone.getCatalog().fieldSeasons).toMatchObject([{ landlordName: 'Ruth', landlordSharePct: 50 }]);
 });
 
 test('a changed syncEpoch uploads the records that a restored server lost', async () => {

@@ -1,5 +1,6 @@
 // Field.acres is what getFieldSeasonTerms reports for every season before a field's first record. It is therefore set
 // only when the field is created, and a later change goes to that season's record.
+import { OLDEST_TIMESTAMP } from '@cartload/domain/entities/common';
 import { getFieldSeasonId, type Field } from '@cartload/domain/entities/lists';
 import { getFieldSeasonTerms, type FieldSeasonTerms } from '@cartload/domain/field-season';
 import { and, eq } from 'drizzle-orm';
@@ -8,7 +9,7 @@ import { isEqual } from 'es-toolkit';
 import type { FarmScope } from '../farm-scope';
 import { fieldSeasons } from '../schema';
 import { insertListItem } from './list-items';
-import { getRecord, matchLiveRecords, updateRecord, upsertRecord } from './records';
+import { amendRecord, findRecord, getRecord, matchLiveRecords, updateRecord, upsertRecord } from './records';
 
 type FieldWithTerms = Pick<Field, 'name'> & FieldSeasonTerms;
 
@@ -33,6 +34,19 @@ export async function saveFieldSeason(
     fieldId,
     seasonYear,
   });
+}
+
+/** Stores the crop that was chosen for a load. Terms that another device saved meanwhile win the conflict with it. */
+export async function saveFieldCrop(
+  scope: FarmScope,
+  fieldId: string,
+  seasonYear: number,
+  cropId: string,
+): Promise<void> {
+  const id = getFieldSeasonId(fieldId, seasonYear);
+  const stored = await findRecord(scope, 'fieldSeasons', id);
+  if (!stored) await saveFieldSeason(scope, fieldId, seasonYear, { cropId });
+  await amendRecord(scope, 'fieldSeasons', stored ?? { id, updatedAt: OLDEST_TIMESTAMP }, { cropId });
 }
 
 export async function insertFieldWithTerms(

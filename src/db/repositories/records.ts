@@ -100,7 +100,7 @@ export async function updateRecord<Name extends EntityName>(
 export async function amendRecord<Name extends EntityName>(
   scope: FarmScope,
   entityName: Name,
-  stored: SyncedRecord,
+  stored: Pick<SyncedRecord, 'id' | 'updatedAt'>,
   changes: RecordChanges<Name>,
 ): Promise<void> {
   const table: EntityTable = ENTITY_TABLES[entityName];
