@@ -8,7 +8,8 @@ import { createAmountSchema, createDraftSchema, type TransferDraft } from '@/lib
 
 import { useCatalog } from './use-catalog';
 
-export function useTransferForm(initialDraft: TransferDraft) {
+/** When isStored is true and initialDraft changes, the inputs that the user has not edited follow it. */
+export function useTransferForm(initialDraft: TransferDraft, isStored: boolean) {
   const { crops } = useCatalog();
   const { decimalSeparator } = useServices();
   const [defaultValues] = useState(initialDraft);
@@ -18,11 +19,15 @@ export function useTransferForm(initialDraft: TransferDraft) {
     RecordValues<'transfers'>
   >({
     defaultValues,
+    // Another unit would change the meaning of a typed amount.
+    values: isStored ? { ...initialDraft, unit: defaultValues.unit } : undefined,
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
     resolver: (values, context, options) =>
       zodResolver(createDraftSchema(values, crops, decimalSeparator))(values, context, options),
   });
   const draft = useWatch({ control }) as TransferDraft;
-  const { errors, isDirty, isSubmitted } = formState;
+  const { errors, dirtyFields, isSubmitted } = formState;
+  const isDirty = Object.keys(dirtyFields).length > 0;
 
   function changeDraft(changes: Partial<TransferDraft>) {
     for (const [name, value] of Object.entries(changes)) {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { updateRecord } from '@/db/repositories/records';
 import { setTransferDeleted } from '@/db/repositories/transfers';
 
 import { insertDestination, insertTransaction, insertTransfer } from '../support/records';
@@ -148,4 +149,12 @@ test('a transfer that another device deletes during an edit is restored with the
   await write((scope) => setTransferDeleted(scope, { id: 'move', deleted: true }));
   await pressButton('Save and restore');
   expect(await listRecords('transfers')).toMatchObject([{ amountLb: 9000 }]);
+});
+
+test('an edit keeps the amount that another device corrected meanwhile', async () => {
+  const { write, listRecords } = await openStoredTransfer();
+  await chooseOption('Sold or out');
+  await write((scope) => updateRecord(scope, 'transfers', 'move', { amountLb: 4500 }));
+  await pressButton('Save changes');
+  expect(await listRecords('transfers')).toMatchObject([{ amountLb: 4500, toDestinationId: null }]);
 });

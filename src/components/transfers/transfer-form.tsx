@@ -39,7 +39,7 @@ function getSaveLabel(transfer: Transfer | null): string {
 
 export function TransferForm({ transfer, initialDraft, balances }: TransferFormProps) {
   const showToast = useToast();
-  const form = useTransferForm(initialDraft);
+  const form = useTransferForm(initialDraft, transfer !== null);
   const { draft, changeDraft } = form;
   const closeForm = useFormExit(form.isDirty);
   const saveMutation = useSaveTransfer(transfer?.id ?? null);
