@@ -22,6 +22,8 @@ async function startServer(): Promise<void> {
 
   await migrateDatabase(config.DATABASE_URL, path.join(__dirname, 'migrations'));
   const store = createPostgresStore(config.DATABASE_URL);
+  // After a restart, every cart reconnects within seconds.
+  await store.openConnections();
   const app = await buildServer({
     store,
     identityVerifier: createGoogleVerifier(config.GOOGLE_CLIENT_IDS),

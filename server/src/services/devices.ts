@@ -19,6 +19,8 @@ function isNewBackupDevice({ role, access, session, farmState }: Caller): boolea
 /** Keeps backupDeviceId on the owner's most recently synced phone, so that it is already set when Pro lapses. */
 export async function trackBackupDevice(store: Store, caller: Caller): Promise<void> {
   if (!isNewBackupDevice(caller)) return;
+  // On Pro no access depends on backupDeviceId, so an owner's tablets can alternate without locking the farm.
+  if (caller.capabilities.canSyncEveryDevice) return setBackupDevice(store, caller);
   await store.runTransaction([caller.farmId], async (queries) => {
     if (isNewBackupDevice(await loadCaller(queries, caller.session.id))) await setBackupDevice(queries, caller);
   });

@@ -1,5 +1,5 @@
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
-import { customType, type PgTable } from 'drizzle-orm/pg-core';
+import { customType, getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
 const TIMESTAMP_TYPE = 'timestamp (3) with time zone';
 
@@ -8,6 +8,11 @@ export const isoTimestamp = customType<{ data: string; driverData: string }>({
   dataType: () => TIMESTAMP_TYPE,
   fromDriver: (value) => new Date(value).toISOString(),
 });
+
+export function getKeyColumns(table: PgTable): PgColumn[] {
+  const { primaryKeys, columns } = getTableConfig(table);
+  return primaryKeys[0]?.columns ?? columns.filter((column) => column.primary);
+}
 
 export function formatIsoTimestamp(columnName: string): string {
   return `to_char(${columnName} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

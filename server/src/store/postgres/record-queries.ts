@@ -8,21 +8,11 @@ import { sum } from 'es-toolkit';
 import type { ChangeRange, RecordChange, RecordQueries } from '../store';
 import { buildRowJson, formatIsoTimestamp } from './columns';
 import { ENTITY_TABLES, transactions } from './record-schema';
+import { prepareUpsert } from './upsert-query';
 
 function buildEntityUnion(buildSelect: (table: PgTable, entityName: EntityName) => SQL): SQL {
   const selects = ENTITY_NAMES.map((entityName) => sql`(${buildSelect(ENTITY_TABLES[entityName], entityName)})`);
   return sql.join(selects, sql` union all `);
-}
-
-function buildUpsert(table: PgTable, records: object[]): SQL {
-  const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => `"${column.name}"`);
-  const definitions = columns.map(([property, column]) => `"${property}" ${column.getSQLType()}`);
-  const assignments = names.map((name) => `${name} = excluded.${name}`);
-  return sql`
-    insert into ${table} (${sql.raw(names.join(', '))})
-    select * from json_to_recordset(${JSON.stringify(records)}) as records(${sql.raw(definitions.join(', '))})
-    on conflict (farm_id, id) do update set ${sql.raw(assignments.join(', '))}`;
 }
 
 function buildChangesQuery(farmId: string, { since, until, maxRecordCount, maxByteCount }: ChangeRange): SQL {
@@ -66,9 +56,7 @@ export function createRecordQueries(db: NodePgDatabase): RecordQueries {
       return selectValues(sql`select ${buildRowJson(table)} as value from ${table} where farm_id = ${farmId}`);
     },
 
-    async upsertRecords(entityName, records) {
-      await db.execute(buildUpsert(ENTITY_TABLES[entityName], records));
-    },
+    upsertRecords: (entityName, records) => prepareUpsert(db, ENTITY_TABLES[entityName])(records),
 
     async listChanges(farmId, range) {
       const { rows } = await db.execute<RecordChange & Record<string, unknown>>(buildChangesQuery(farmId, range));

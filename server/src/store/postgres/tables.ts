@@ -1,27 +1,15 @@
-import { and, eq, getTableColumns, getTableName, sql, type InferSelectModel } from 'drizzle-orm';
+import { and, eq, getTableColumns, type InferSelectModel } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { getTableConfig, type PgTable } from 'drizzle-orm/pg-core';
-import { mapValues, once } from 'es-toolkit';
+import type { PgTable } from 'drizzle-orm/pg-core';
 
 import type { Table, Tables } from '../store';
 import * as schema from './account-schema';
+import { getKeyColumns } from './columns';
+import { prepareUpsert } from './upsert-query';
 
 function createTable<Schema extends PgTable>(db: NodePgDatabase, tableSchema: Schema): Table<InferSelectModel<Schema>> {
   const table: PgTable = tableSchema;
   const columns = getTableColumns(table);
-  const keyColumns =
-    getTableConfig(table).primaryKeys[0]?.columns ?? Object.values(columns).filter((column) => column.primary);
-
-  // Prepared, because every live reading is an upsert.
-  const getUpsertQuery = once(() => {
-    const values = mapValues(columns, (_column, property) => sql`${sql.placeholder(property)}`);
-    const set = mapValues(columns, (column) => sql`excluded.${sql.identifier(column.name)}`);
-    return db
-      .insert(table)
-      .values(values)
-      .onConflictDoUpdate({ target: keyColumns, set })
-      .prepare(`upsert_${getTableName(table)}`);
-  });
 
   function buildCondition(filter: object) {
     return and(...Object.entries(filter).map(([property, value]) => eq(columns[property]!, value)));
@@ -35,12 +23,13 @@ function createTable<Schema extends PgTable>(db: NodePgDatabase, tableSchema: Sc
     listRows,
     findRow: async (filter) => (await listRows(filter))[0] ?? null,
     async insertRow(row) {
-      const { rowCount } = await db.insert(table).values(row).onConflictDoNothing({ target: keyColumns });
+      const { rowCount } = await db
+        .insert(table)
+        .values(row)
+        .onConflictDoNothing({ target: getKeyColumns(table) });
       return rowCount === 1;
     },
-    async upsertRow(row) {
-      await getUpsertQuery().execute(row);
-    },
+    upsertRow: (row) => prepareUpsert(db, table)([row]),
     async updateRows(filter, changes) {
       await db.update(table).set(changes).where(buildCondition(filter));
     },
