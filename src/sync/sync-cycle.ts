@@ -24,7 +24,9 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
 
   let hasMorePages: boolean;
   do {
-    if (await hasPushableRecords(context)) await pushPendingRecords(context).catch(ignoreOutdatedAccountError);
+    if (await hasPushableRecords(context)) {
+      await pushPendingRecords(context).catch((error: unknown) => handlePushError(context, error));
+    }
     if (isFarmChangePending()) await switchFarmIfUploaded(context);
     hasMorePages = await pullPage();
     if (!hasMorePages) {
@@ -40,18 +42,28 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
   });
 }
 
-/** After the switch, nothing can be uploaded to the current farm. */
+/** Only the active farm is backed up, so its last records must be uploaded first. */
 async function switchFarmIfUploaded(context: CycleContext): Promise<void> {
   const { api, recorder, sessionManager, signal } = context;
   if (await hasPushableRecords(context)) return;
   // The write that saves these unloads starts another cycle.
   if (recorder.writeStatus.getState().unsavedUnloads.length > 0) throw new Error('unsavedUnloads is not empty');
-  await sessionManager.updateAccount(await api.callRoute('switchFarm', { signal }));
+  const account = await api.callRoute('switchFarm', { signal });
+  if (isOwnFarm(context) && (await hasPushableRecords(context))) await api.callRoute('reopenOwnFarm', { signal });
+  else await sessionManager.updateAccount(account);
 }
 
-/** These errors mean that the stored Account is outdated, which the following pull corrects. */
-function ignoreOutdatedAccountError(error: unknown): void {
-  if (getApiErrorCode(error) !== 'farmMismatch' && !isPlanRequiredError(error)) throw error;
+function isOwnFarm(context: CycleContext): boolean {
+  return requireAccount(context).role === 'owner';
+}
+
+/** Rethrows error unless it means that the stored Account is outdated, which the following pull corrects. */
+async function handlePushError(context: CycleContext, error: unknown): Promise<void> {
+  const isSwitchResponseLost = getApiErrorCode(error) === 'farmMismatch';
+  if (!isSwitchResponseLost && !isPlanRequiredError(error)) throw error;
+  if (isSwitchResponseLost && isOwnFarm(context)) {
+    await context.api.callRoute('reopenOwnFarm', { signal: context.signal });
+  }
 }
 
 async function resolveCartNames(context: CycleContext): Promise<void> {

@@ -123,6 +123,22 @@ describe('a team', () => {
     expect(await tablet.farmData.read(countOtherFarmUnsyncedLoads)).toBe(0);
   });
 
+  test.each([
+    ['arrives', (forwardRequest) => forwardRequest()],
+    ['is lost', dropResponse],
+  ])(
+    'is joined only after a load from during the switch is backed up, when the response %s',
+    async (_outcome, send) => {
+      const removeInterceptor = interceptRequests(tablet.services, '/me/switch-farm', (forwardRequest) => {
+        removeInterceptor();
+        return send(forwardRequest).finally(() => recordLoad(tablet, 'last'));
+      });
+      await joinTeam(false);
+      expect(await listLoadIds(tablet)).toEqual(['team']);
+      expect(await tablet.farmData.read(countOtherFarmUnsyncedLoads)).toBe(0);
+    },
+  );
+
   test('keeps the waiting loads of a member who deletes the account', async () => {
     await joinTeam(false);
     const restoreRequests = interceptRequests(tablet.services, '/sync/push', dropRequest);

@@ -6,7 +6,8 @@
 //   1. An Account arrives, from any route, whose device.nextFarmId is not null.
 //   2. The device pushes its pending records of Account.farmId, as far as device.access allows. Records that are not
 //      accepted stay on the device under that farm, and are uploaded if the device ever returns to it.
-//   3. It calls switchFarm, whose Account has the new farmId.
+//   3. It calls switchFarm, whose Account has the new farmId. If records were saved in the user's own farm meanwhile,
+//      it calls reopenOwnFarm and repeats from step 2.
 //   4. It activates that farm and runs a full resync.
 // Step 4 applies to every Account whose farmId is not the active farm, which covers a lost switchFarm response.
 import { z } from 'zod';

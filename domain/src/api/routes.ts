@@ -61,6 +61,8 @@ export const API_ROUTES = {
   claimBackupDevice: { method: 'POST', path: '/me/backup-device', response: accountSchema },
   /** Binds the session to Account.device.nextFarmId, if any. See account.ts. */
   switchFarm: { method: 'POST', path: '/me/switch-farm', response: accountSchema },
+  /** Binds the session to the user's own farm, for records that were saved there while switchFarm was in flight. */
+  reopenOwnFarm: { method: 'POST', path: '/me/own-farm', response: accountSchema },
 
   /** Fails with `farmMismatch`, or with `proRequired` for the desktop site on the free plan. */
   pushRecords: { method: 'POST', path: '/sync/push', body: pushRequestSchema, response: pushResponseSchema },

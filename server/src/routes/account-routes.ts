@@ -1,5 +1,5 @@
 import { buildAccount, deleteAccount } from '../services/accounts';
-import { claimBackupDevice, switchFarm } from '../services/devices';
+import { claimBackupDevice, reopenOwnFarm, switchFarm } from '../services/devices';
 import { reloadAccount, type RouteContext } from './route-context';
 
 export function addAccountRoutes(context: RouteContext): void {
@@ -15,6 +15,11 @@ export function addAccountRoutes(context: RouteContext): void {
 
   addRoute('switchFarm', async ({ caller }) => {
     await switchFarm(store, caller);
+    return reloadAccount(context, caller);
+  });
+
+  addRoute('reopenOwnFarm', async ({ caller }) => {
+    await reopenOwnFarm(store, caller);
     return reloadAccount(context, caller);
   });
 }

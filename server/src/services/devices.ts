@@ -43,3 +43,7 @@ export async function claimBackupDevice(store: Store, caller: Caller): Promise<v
 export function switchFarm(store: Store, { session, user }: Caller): Promise<void> {
   return store.sessions.updateRows({ id: session.id }, { farmId: user.currentFarmId });
 }
+
+export function reopenOwnFarm(store: Store, { session, user }: Caller): Promise<void> {
+  return store.sessions.updateRows({ id: session.id }, { farmId: user.ownFarmId });
+}
