@@ -4,7 +4,7 @@ import { ENTITY_NAMES } from '@cartload/domain/entities/registry';
 import type { CycleContext } from './cycle-context';
 import { hasSameHistory } from './session-manager';
 
-const MAX_JOINED_RESPONSE_COUNT = 4;
+const MAX_JOINED_RESPONSE_COUNT = 20;
 const MAX_JOINING_DURATION_MS = 1000;
 
 /**

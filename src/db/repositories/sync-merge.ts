@@ -1,11 +1,15 @@
 import type { RecordBatch } from '@cartload/domain/api/sync';
 import { OLDEST_TIMESTAMP } from '@cartload/domain/entities/common';
 import { ENTITY_NAMES, type EntityName } from '@cartload/domain/entities/registry';
+import { chunk } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
 import { TABLE_LAYOUTS } from '../table-layouts';
 import { listRecords } from './records';
 import { keepCartSetups } from './sync-carts';
+
+/** Serializing more records at once would block the JavaScript thread for several frames. */
+const MAX_STATEMENT_RECORD_COUNT = 2000;
 
 /**
  * Builds a statement that stores the rows of selectSql, except where the stored updated_at is later.
@@ -29,12 +33,14 @@ export async function mergeServerRecords(scope: FarmScope, deviceId: string, bat
     const records: Record<string, unknown>[] | undefined = batch[entityName];
     if (!records?.length) continue;
     const { properties } = TABLE_LAYOUTS[entityName];
-    const rows = records.map((record) => properties.map(({ key }) => record[key]));
-    const values = properties.map((_, index) => `value ->> ${index}`);
+    const values = properties.map((_, index) => `json_extract(value, '$[${index}]')`);
     // Without the materialized JSONB, SQLite serializes and parses each row again for every column.
     const selectSql = `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
       SELECT ${values.join(', ')}, 'synced' FROM incoming WHERE TRUE`;
-    await scope.driver.executeQuery(buildMergeSql(entityName, selectSql), [JSON.stringify(rows)]);
+    for (const statementRecords of chunk(records, MAX_STATEMENT_RECORD_COUNT)) {
+      const rows = statementRecords.map((record) => properties.map(({ key }) => record[key]));
+      await scope.driver.executeQuery(buildMergeSql(entityName, selectSql), [JSON.stringify(rows)]);
+    }
   }
 
   await keepCartSetups(scope, deviceId, previousCarts);
