@@ -12,27 +12,28 @@ export interface TransactionSummary {
 }
 
 export async function summarizeTransactions(scope: FarmScope, filter: TransactionFilter): Promise<TransactionSummary> {
-  const cropWeights = await scope.db
-    .select({
-      cropId: transactions.cropId,
-      weightLb: sql<number>`sum(${transactions.weightLb})`,
-      originalCount: sql<number>`sum(${transactions.parentTransactionId} IS NULL)`,
-    })
-    .from(transactions)
-    .where(matchTransactionFilter(scope, filter))
-    .groupBy(transactions.cropId);
+  const { cropId, weightLb, parentTransactionId } = transactions;
+  const matchesFilter = matchTransactionFilter(scope, filter);
+  // Two scans, with one sum per crop in the second, take half as long as GROUP BY, which would sort every load.
+  const crops = await scope.db.selectDistinct({ cropId }).from(transactions).where(matchesFilter);
+  const sums = crops.map((crop) => sql`sum(${weightLb}) FILTER (WHERE ${cropId} IS ${crop.cropId})`);
+  const [totals] = await scope.db.values<[number, ...number[]]>(sql`
+    SELECT ${sql.join([sql`count(*) - count(${parentTransactionId})`, ...sums], sql`, `)}
+    FROM ${transactions} WHERE ${matchesFilter}`);
+  const [originalCount, ...weightsLb] = totals!;
 
-  // Equals the count of distinct load ids, which would take several times as long to compute.
-  const loadCount =
-    sumBy(cropWeights, (row) => row.originalCount) + (await countLoadsMatchedOnlyByParts(scope, filter));
-  return { loadCount, cropWeights };
+  return {
+    // Equals the count of distinct load ids, which would take several times as long to compute.
+    loadCount: originalCount + (await countLoadsMatchedOnlyByParts(scope, filter)),
+    cropWeights: crops.map((crop, index) => ({ ...crop, weightLb: weightsLb[index]! })),
+  };
 }
 
 async function countLoadsMatchedOnlyByParts(scope: FarmScope, filter: TransactionFilter): Promise<number> {
   const matchesFilter = matchTransactionFilter(scope, filter);
   const splitLoads = scope.db
-    .selectDistinct({ loadId: transactions.parentTransactionId })
-    .from(transactions)
+    .selectDistinct({ loadId: sql<string>`${transactions.parentTransactionId}`.as('load_id') })
+    .from(sql`${transactions} INDEXED BY transactions_by_parent`)
     .where(and(isNotNull(transactions.parentTransactionId), matchesFilter))
     .as('split_loads');
   const matchingOriginal = scope.db
