@@ -3,12 +3,14 @@ import { keyBy } from 'es-toolkit';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 
+import type { FarmScope } from '@/db/farm-scope';
 import type { TransactionFilter } from '@/db/repositories/transaction-list';
 import {
   countTableRows,
   listSortedRowIds,
   listTableRows,
   SORT_COLUMNS,
+  TOP_ROW_COUNT,
   type TableRow,
   type TableSort,
 } from '@/db/repositories/transaction-table';
@@ -35,29 +37,36 @@ export function useTableRowCount(filter: TransactionFilter) {
   });
 }
 
-/** The previous order stays until the next is ready, so the table never flashes empty. */
-export function useSortedRowIds(filter: TransactionFilter, extent: 'top' | 'all') {
+async function getRowsById(scope: FarmScope, rowIds: number[]): Promise<Record<number, TableRow>> {
+  return keyBy(await listTableRows(scope, rowIds), (row) => row.rowId);
+}
+
+/** The row ids in order, with the first rows. The previous order stays until the next is ready. */
+export function useRowOrder(filter: TransactionFilter, extent: 'top' | 'all') {
   const [{ sort: column, order }] = useSortParams();
   const [unit] = usePreference('unit');
   const sort: TableSort = { column: column === 'weight' && unit === 'bu' ? 'bushels' : column, direction: order };
   return useFarmQuery(
-    ['sortedRowIds', filter, sort, extent],
-    (scope) => listSortedRowIds(scope, filter, sort, extent),
-    {
-      placeholderData: keepPreviousData,
-      subscribed: useIsFocused(),
+    ['rowOrder', filter, sort, extent],
+    async (scope) => {
+      const rowIds = await listSortedRowIds(scope, filter, sort, extent);
+      return { rowIds, topRowsById: await getRowsById(scope, rowIds.slice(0, TOP_ROW_COUNT)) };
     },
+    { placeholderData: keepPreviousData, subscribed: useIsFocused() },
   );
 }
 
-/** Returns the rows by row id, for the indexes from startIndex to endIndex and a page on either side. */
+/** Returns the rows below the first ones by row id, for the indexes from startIndex to endIndex and a page on either side. */
 export function useTableRows(rowIds: number[], startIndex: number, endIndex: number) {
-  const firstPageIndex = Math.max(Math.floor(startIndex / PAGE_ROW_COUNT) - 1, 0);
+  const firstPageIndex = Math.floor(startIndex / PAGE_ROW_COUNT) - 1;
   const endPageIndex = Math.ceil(endIndex / PAGE_ROW_COUNT) + 1;
-  const pageRowIds = rowIds.slice(firstPageIndex * PAGE_ROW_COUNT, endPageIndex * PAGE_ROW_COUNT);
-  return useFarmQuery<Record<number, TableRow>>(
-    ['tableRows', pageRowIds],
-    async (scope) => keyBy(await listTableRows(scope, pageRowIds), (row) => row.rowId),
-    { placeholderData: keepPreviousData, gcTime: 0 },
+  const pageRowIds = rowIds.slice(
+    Math.max(firstPageIndex * PAGE_ROW_COUNT, TOP_ROW_COUNT),
+    endPageIndex * PAGE_ROW_COUNT,
   );
+  return useFarmQuery(['tableRows', pageRowIds], (scope) => getRowsById(scope, pageRowIds), {
+    enabled: pageRowIds.length > 0,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
 }

@@ -1,5 +1,5 @@
 import { Link } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -15,7 +15,7 @@ interface SidebarLinkProps {
   shouldReplace: boolean;
 }
 
-export function SidebarLink({ entry, isActive, shouldReplace }: SidebarLinkProps) {
+export const SidebarLink = memo(function SidebarLink({ entry, isActive, shouldReplace }: SidebarLinkProps) {
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
   return (
@@ -34,7 +34,7 @@ export function SidebarLink({ entry, isActive, shouldReplace }: SidebarLinkProps
       </Pressable>
     </Link>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   link: {

@@ -23,7 +23,7 @@ export interface TableSort {
 const ROW_KEYS = [...LISTED_KEYS, 'loadNumber', 'moisturePct', 'cartId', 'notes'] as const;
 export type TableRow = Pick<Transaction, (typeof ROW_KEYS)[number]> & { rowId: number };
 
-const TOP_ROW_COUNT = 100;
+export const TOP_ROW_COUNT = 100;
 const rowId = sql<number>`${transactions}.rowid`;
 
 interface SortKey {

@@ -7,7 +7,7 @@ import type { TransactionFilter } from '@/db/repositories/transaction-list';
 import { listIdsOfRows } from '@/db/repositories/transaction-table';
 import { useCapabilities } from '@/hooks/use-capabilities';
 import type { TransactionSelection } from '@/hooks/use-transaction-selection';
-import { useSortedRowIds, useSortParams, useTableRows } from '@/hooks/use-transaction-table';
+import { useRowOrder, useSortParams, useTableRows } from '@/hooks/use-transaction-table';
 import { formatDayAndTime } from '@/lib/format-date';
 
 import { ColumnHeader } from './column-header';
@@ -42,10 +42,11 @@ export function TransactionTable({ filter, rowCount, selection }: TransactionTab
     rowCount,
     `${sort} ${order}`,
   );
-  const rowIdsQuery = useSortedRowIds(filter, hasScrolled ? 'all' : 'top');
-  const rowIds = rowIdsQuery.data ?? [];
+  const orderQuery = useRowOrder(filter, hasScrolled ? 'all' : 'top');
+  const rowIds = orderQuery.data?.rowIds ?? [];
   const rowsQuery = useTableRows(rowIds, startIndex, endIndex);
-  const findRow = (index: number) => rowsQuery.data?.[rowIds[index]!];
+  const rowsById = { ...rowsQuery.data, ...orderQuery.data?.topRowsById };
+  const findRow = (index: number) => rowsById[rowIds[index]!];
   const selectedCount = selection.selectedIds?.size ?? 0;
 
   function openLoad(index: number) {
@@ -111,7 +112,7 @@ export function TransactionTable({ filter, rowCount, selection }: TransactionTab
     );
   }
 
-  const failedQuery = [rowIdsQuery, rowsQuery].find((query) => query.isLoadingError);
+  const failedQuery = [orderQuery, rowsQuery].find((query) => query.isLoadingError);
   if (failedQuery) return <QueryView query={failedQuery}>{() => null}</QueryView>;
   return (
     <div ref={scrollerRef} className={styles.scroller} onScroll={handleScroll}>
