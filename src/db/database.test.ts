@@ -2,8 +2,10 @@ import { ENTITY_NAMES, ENTITY_SCHEMAS } from '@cartload/domain/entities/registry
 import { snakeCase } from 'es-toolkit';
 
 import { NodeSqliteDriver } from '../../dev/node/node-sqlite-driver';
+import { START_TIME } from '../../tests/support/clock';
 import { insertField, openTestFarmData } from '../../tests/support/records';
 import { openDatabase } from './database';
+import { MIGRATIONS } from './migrations';
 import { listRecords } from './repositories/records';
 
 test.each(ENTITY_NAMES)('the %s table has one column per entity property', async (entityName) => {
@@ -19,6 +21,22 @@ test('reopening a database keeps its records', async () => {
   await (await openTestFarmData(driver)).write((scope) => insertField(scope, { name: 'Airport' }));
   const reopened = await openTestFarmData(driver);
   expect(reopened.catalog.getState().fields).toMatchObject([{ name: 'Airport' }]);
+});
+
+test('a version 1 database opens with its loads', async () => {
+  const driver = new NodeSqliteDriver();
+  for (const statement of [...MIGRATIONS[0], 'PRAGMA user_version = 1']) await driver.executeQuery(statement, []);
+  await driver.executeQuery(
+    `INSERT INTO transactions (
+      farm_id, id, updated_at, recorded_at, deleted, sync_state, kind, weight_lb, load_number, is_estimated, notes
+    ) VALUES ('local', 'load-1', ?, ?, 0, 'pending', 'unload', 28000, 7, 0, '')`,
+    [START_TIME.toISOString(), START_TIME.toISOString()],
+  );
+
+  const farmData = await openTestFarmData(driver);
+  expect(await farmData.read((scope) => listRecords(scope, 'transactions'))).toMatchObject([
+    { id: 'load-1', weightLb: 28_000, loadNumber: 7, syncState: 'pending' },
+  ]);
 });
 
 test('refuses a database written by a later version', async () => {
