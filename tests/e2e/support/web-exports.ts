@@ -20,6 +20,7 @@ const TEMPORARY_DIRECTORY = path.join(tmpdir(), 'cartload-e2e');
 const EXPORT_ARGS = ['export', '--platform', 'web', '--no-minify', '--max-workers', '1'];
 
 async function exportProject(projectDirectory: string, outputDirectory: string, ...flags: string[]): Promise<void> {
+  await mkdir(TEMPORARY_DIRECTORY, { recursive: true });
   const args = [require.resolve('expo/bin/cli'), ...EXPORT_ARGS, ...flags];
   await promisify(execFile)(process.execPath, [...args, '--output-dir', outputDirectory], {
     cwd: projectDirectory,
@@ -47,11 +48,11 @@ async function exportProject(projectDirectory: string, outputDirectory: string, 
   });
 }
 
+export function exportDesktopSite(outputDirectory: string): Promise<void> {
+  return exportProject(ROOT_DIRECTORY, outputDirectory, '--source-maps');
+}
+
 /** Exports the production entry point as the desktop site, and the dev entry point as the phone app. */
 export async function buildWebExports(): Promise<void> {
-  await mkdir(TEMPORARY_DIRECTORY, { recursive: true });
-  await Promise.all([
-    exportProject(ROOT_DIRECTORY, DESKTOP_SITE_DIRECTORY, '--source-maps'),
-    exportProject(DEV_DIRECTORY, PHONE_APP_DIRECTORY),
-  ]);
+  await Promise.all([exportDesktopSite(DESKTOP_SITE_DIRECTORY), exportProject(DEV_DIRECTORY, PHONE_APP_DIRECTORY)]);
 }
