@@ -1,5 +1,4 @@
 import { and, count, eq, isNotNull, notExists, sql } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
 
 import type { FarmScope } from '../farm-scope';
 import { transactions } from '../schema';
