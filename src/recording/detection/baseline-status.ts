@@ -1,7 +1,7 @@
 // The weight that a recovery prompt starts from. The state machine is slow to accept a fill or a decline, but the link
 // can drop during either, so this estimate does not wait for it.
 import type { DetectorStatus } from './detector-types';
-import { isFilling, LONG_LEVEL_SECONDS, measureCurrentLevel, MIN_FLOW_LB_PER_SECOND } from './levels';
+import { isFilling, LONG_LEVEL_SECONDS, measureCurrentLevel, MIN_FLOW_LB_PER_SECOND, type Level } from './levels';
 import { fitLine, type WeightPoint } from './statistics';
 import { calculateRecentMedianLb, MEDIAN_SECONDS, MIN_LEVEL_CHANGE_LB, type DetectorState } from './transitions';
 
@@ -20,12 +20,12 @@ export function describeBaseline(
   averages: WeightPoint[],
 ): Pick<DetectorStatus, 'baselineWeightLb' | 'isBaselineMoving'> {
   if (phase === 'initial') return { baselineWeightLb: null, isBaselineMoving: false };
-  const isOutdated = (weightLb: number) =>
+  const isOutdated = ({ kind, weightLb }: Level) =>
     phase === 'idle' &&
     averages.length >= LONG_LEVEL_SECONDS &&
-    estimateWeightLb(averages) - weightLb > MIN_LEVEL_CHANGE_LB;
+    (kind === 'moving' || estimateWeightLb(averages) - weightLb > MIN_LEVEL_CHANGE_LB);
 
-  return !baseline || isOutdated(baseline.weightLb)
+  return !baseline || isOutdated(baseline)
     ? { baselineWeightLb: estimateWeightLb(averages), isBaselineMoving: true }
     : { baselineWeightLb: baseline.weightLb, isBaselineMoving: baseline.kind === 'moving' };
 }

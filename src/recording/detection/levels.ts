@@ -16,12 +16,12 @@ export const LEVEL_SECONDS = 6;
 const GATE_OPENING_SECONDS = 1;
 /** The last grain slides out slowly, so it flows for this long after the fitted ramp. */
 const CLEANOUT_SECONDS = 4;
-/** Only the part of the ramp next to the level is fitted, because the operator may change the flow elsewhere. */
-const RAMP_FIT_DROP_LB = 2000;
-/** The fitted range depends on the level, and the level on the fit. The two agree after this many passes. */
-const RAMP_FIT_PASS_COUNT = 3;
 /** Load transfer at the hitch lasts a few seconds, so it cancels only over this duration. */
 export const LONG_LEVEL_SECONDS = 12;
+/** The first pass of the fit covers more level and more ramp than any bounce, so that it finds the flow. */
+const COARSE_FIT_RANGE = { levelSeconds: 40, dropLb: 5000 };
+/** Later passes stay next to the corner, because the operator may change the flow elsewhere. */
+const FINE_FIT_RANGE = { levelSeconds: LONG_LEVEL_SECONDS, dropLb: 2000 };
 /** Longer than any decline takes to be confirmed, or to be found complete. */
 const SEARCH_SECONDS = 90;
 /** Under half the flow of the slowest auger, and above the trend that ordinary ground produces. */
@@ -63,15 +63,16 @@ function takePointsUntil(points: WeightPoint[], lastIndex: number, count: number
 }
 
 function findRampStartIndex(points: WeightPoint[]): number {
-  function refineIndex(index: number): number {
+  function refineIndex(index: number, { levelSeconds, dropLb }: typeof FINE_FIT_RANGE): number {
     const levelLb = calculateMedianLb(takePointsUntil(points, index, LONG_LEVEL_SECONDS));
-    const lastRampIndex = points.findLastIndex(({ weightLb }) => weightLb > levelLb - RAMP_FIT_DROP_LB) + 1;
-    return points.indexOf(fitRampStart(points.slice(Math.max(0, index - LONG_LEVEL_SECONDS), lastRampIndex + 1)));
+    const lastRampIndex = points.findLastIndex(({ weightLb }) => weightLb > levelLb - dropLb) + 1;
+    return points.indexOf(fitRampStart(points.slice(Math.max(0, index - levelSeconds), lastRampIndex + 1)));
   }
   // The weight has fallen faster than the minimum flow ever since this point. Bounce can make it early.
   const peak = maxBy(points, ({ elapsedMs, weightLb }) => weightLb + (MIN_FLOW_LB_PER_SECOND * elapsedMs) / 1000)!;
   let index = points.indexOf(peak);
-  for (let passIndex = 0; passIndex < RAMP_FIT_PASS_COUNT; passIndex += 1) index = refineIndex(index);
+  // The fitted range depends on the level, and the level on the fit, so the fine pass is repeated.
+  for (const range of [COARSE_FIT_RANGE, FINE_FIT_RANGE, FINE_FIT_RANGE]) index = refineIndex(index, range);
   return index;
 }
 

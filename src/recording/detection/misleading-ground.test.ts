@@ -65,3 +65,20 @@ test('a 2,400 lb bounce at the end of a fill adds under 1,000 lb to the unload t
   driver.holdWeight(0);
   expect(Math.abs(driver.getUnloadWeightsLb()[0] - 40_000)).toBeLessThan(1000);
 });
+
+test('a rise in the ground shortly before an unload is not its start weight', () => {
+  driveCart(60_000, 60_000, 80);
+  driveCart(62_200, 62_200, 10);
+  driveCart(60_000, 60_000, 12, 100);
+  driver.rampWeight(0, 75_000);
+  driver.holdWeight(0);
+  expect(driver.getUnloadWeightsLb()).toEqual([expect.closeTo(60_000, -3)]);
+});
+
+test('a level next to the unload replaces the first level after a reset', () => {
+  driveCart(41_200, 41_200, 16);
+  driveCart(40_000, 40_000, 20, 100);
+  driver.rampWeight(0, 50_000);
+  driver.holdWeight(0);
+  expect(driver.getUnloadWeightsLb()).toEqual([expect.closeTo(40_000, -3)]);
+});

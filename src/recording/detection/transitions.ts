@@ -55,10 +55,12 @@ export function getPointsSince(points: WeightPoint[], start: WeightPoint): Weigh
   return points.slice(points.findLastIndex(({ elapsedMs }) => elapsedMs < start.elapsedMs) + 1);
 }
 
-/** The baseline's weight starts the unload, unless the cart was filled since. */
+/** The baseline's weight starts the unload, unless the cart was filled since or a better average has followed it. */
 function findStartLevel(baseline: Level | null, averages: WeightPoint[]): Level {
   const measured = measureStartLevel(averages);
   if (!baseline) return measured;
+  if (baseline.kind === 'moving' && measured.elapsedMs - baseline.elapsedMs > LONG_LEVEL_SECONDS * 1000)
+    return measured;
   const isHeavier = ({ weightLb }: WeightPoint) => weightLb - baseline.weightLb > MIN_LEVEL_CHANGE_LB;
   if (isHeavier(measured) && getPointsSince(averages, baseline).some(isHeavier)) return measured;
   return { ...baseline, elapsedMs: Math.max(baseline.elapsedMs, measured.elapsedMs) };
@@ -124,13 +126,30 @@ function hasDroppedAtRest(baseline: Level, current: Level, { averages, recentSam
   return recentSamples.at(-1)!.weightLb <= maxWeightLb && hasRemainedAtRest(getPointsSince(recentSamples, baseline));
 }
 
-function handleInitialAverage(declineStart: Level | null, averages: WeightPoint[]): DetectorState {
+/** True when the weight is further below start than an error of that level explains. */
+function hasLeftLevel(start: Level, { recentSamples }: WeightHistory): boolean {
+  return start.weightLb - recentSamples.at(-1)!.weightLb >= Math.max(MIN_LEVEL_CHANGE_LB, MIN_DROPS_LB[start.kind]);
+}
+
+/** The level that ends the initial phase of a moving cart. */
+function measureFirstLevel(declineStart: Level | null, current: Level, averages: WeightPoint[]): Level {
+  if (declineStart) return measureEndLevel(getPointsSince(averages, declineStart));
+  const points = averages.slice(-LONG_LEVEL_SECONDS);
+  return { ...current, weightLb: Math.round(calculateMedianLb(points)) };
+}
+
+function handleInitialAverage(declineStart: Level | null, history: WeightHistory): DetectorState {
+  const { averages } = history;
   const current = measureCurrentLevel(averages);
   // Load transfer at the hitch can cancel a slow auger's flow for a few seconds.
   const isConclusive = current.kind === 'parked' || averages.length >= LONG_LEVEL_SECONDS || isFilling(averages);
-  if (isConclusive && hasFlowStopped(averages, 0)) return { phase: 'idle', baseline: current };
-  const isNewDecline = !declineStart && hasSustainedDecline(averages);
-  return { phase: 'initial', baseline: isNewDecline ? measureStartLevel(averages) : declineStart };
+  if (isConclusive && hasFlowStopped(averages, 0)) {
+    const baseline = current.kind === 'parked' ? current : measureFirstLevel(declineStart, current, averages);
+    return { phase: 'idle', baseline };
+  }
+  if (declineStart || !hasSustainedDecline(averages)) return { phase: 'initial', baseline: declineStart };
+  const start = measureStartLevel(averages);
+  return { phase: 'initial', baseline: hasLeftLevel(start, history) ? start : null };
 }
 
 function handleIdleAverage(baseline: Level | null, history: WeightHistory): DetectorState {
@@ -138,12 +157,7 @@ function handleIdleAverage(baseline: Level | null, history: WeightHistory): Dete
   const current = measureCurrentLevel(averages);
   if ((baseline && hasDroppedAtRest(baseline, current, history)) || hasSustainedDecline(averages)) {
     const start = findStartLevel(baseline, averages);
-    if (
-      start.weightLb - history.recentSamples.at(-1)!.weightLb >=
-      Math.max(MIN_LEVEL_CHANGE_LB, MIN_DROPS_LB[start.kind])
-    ) {
-      return { phase: 'unloading', baseline: start };
-    }
+    if (hasLeftLevel(start, history)) return { phase: 'unloading', baseline: start };
   }
   return { phase: 'idle', baseline: updateBaseline(baseline, current, averages) };
 }
@@ -171,13 +185,12 @@ function handleUnloadingAverage(start: Level, averages: WeightPoint[], threshold
 }
 
 export function handleAverage(state: DetectorState, history: WeightHistory, thresholdLb: number): Transition {
-  const { averages } = history;
   switch (state.phase) {
     case 'initial':
-      return { state: handleInitialAverage(state.baseline, averages) };
+      return { state: handleInitialAverage(state.baseline, history) };
     case 'idle':
       return { state: handleIdleAverage(state.baseline, history) };
     case 'unloading':
-      return handleUnloadingAverage(state.baseline, averages, thresholdLb);
+      return handleUnloadingAverage(state.baseline, history.averages, thresholdLb);
   }
 }
