@@ -9,8 +9,8 @@ import type { CartLevel, Checkpoint, InterruptionCause } from './recording-state
 import { isPossibleLoadWeight } from './unload-record';
 
 const CHECKPOINT_INTERVAL_MS = 3000;
-/** Rough ground moves a level by less than this weight plus this fraction of the load. */
-const MOVING_LEVEL_ERROR = { weightLb: 1500, loadFraction: 0.015 };
+/** Rough ground separates two levels by less than this weight for each moving one, plus this fraction of the load. */
+const GROUND_ERROR = { lbPerMovingLevel: 750, loadFraction: 0.015 };
 
 export type Recovery = ReturnType<typeof createRecovery>;
 
@@ -28,11 +28,13 @@ export function createRecovery(journal: RecordingJournal, createId: () => string
 
     const { context, timeMs, rawLb, calibrationFactor, isStartUnknown } = checkpoint;
     const missingLb = level ? Math.round((rawLb - level.rawLb) * calibrationFactor) : 0;
-    const minChangeLb = Math.max(thresholdLb, checkpoint.isMoving || level?.isMoving ? getMovingErrorLb(rawLb) : 0);
+    const minChangeLb = Math.max(thresholdLb, level ? calculateGroundErrorLb(checkpoint, level) : 0);
     // After a mode switch the detector still has the active unload, and records it.
     const discardedLb = cause === 'modeSwitch' ? 0 : Math.round(checkpoint.unloadedLb);
-    // A cart that was refilled meanwhile misses less than was seen to leave it.
-    const isEndUnknown = missingLb < minChangeLb || missingLb <= discardedLb - thresholdLb;
+    // A refilled cart misses less than was seen to leave it. The moving level after a partial unload is the end of that
+    // flow, so there the excess is bounce.
+    const isRefilled = missingLb <= discardedLb - thresholdLb && !(hasPartialUnload && level?.isMoving);
+    const isEndUnknown = missingLb < minChangeLb || isRefilled;
     const weightLb = isEndUnknown ? discardedLb : missingLb;
     if (!isPossibleLoadWeight(weightLb)) return;
 
@@ -147,15 +149,17 @@ export function createRecovery(journal: RecordingJournal, createId: () => string
   };
 }
 
-function getMovingErrorLb(rawLb: number): number {
-  return MOVING_LEVEL_ERROR.weightLb + MOVING_LEVEL_ERROR.loadFraction * Math.abs(rawLb);
+function calculateGroundErrorLb(earlier: CartLevel, later: CartLevel): number {
+  const movingCount = [earlier, later].filter(({ isMoving }) => isMoving).length;
+  if (movingCount === 0) return 0;
+  return GROUND_ERROR.lbPerMovingLevel * movingCount + GROUND_ERROR.loadFraction * Math.abs(earlier.rawLb);
 }
 
 /** False when the cart gained weight between earlier and the start of later. */
 function isSameLoad(earlier: Checkpoint | null, later: Checkpoint): boolean {
   if (earlier?.context.cartId !== later.context.cartId) return false;
-  const remainingRawLb = earlier.rawLb - earlier.unloadedLb / earlier.calibrationFactor;
-  return later.rawLb - remainingRawLb < getMovingErrorLb(remainingRawLb);
+  const remainder = { rawLb: earlier.rawLb - earlier.unloadedLb / earlier.calibrationFactor, isMoving: true };
+  return later.rawLb - remainder.rawLb < calculateGroundErrorLb(remainder, later);
 }
 
 function isCheckpointDue(stored: Checkpoint | null, next: Checkpoint | null, thresholdLb: number): boolean {

@@ -73,16 +73,18 @@ export function createUnloadTracker({ journal, reader, history, sensor, recovery
     if (rawLb === null) return;
     const activeUnload = getActiveUnload(status);
     const context = getCurrentContext() ?? (activeUnload && history.findContext(timeMs));
+    const { thresholdLb } = status.settings;
     const checkpoint = context && {
       context: addSensorMoisture(context, timeMs),
       timeMs,
       rawLb,
       calibrationFactor,
-      unloadedLb: activeUnload?.unloadedLb ?? 0,
+      // A cart that drives off can dip by thresholdLb and return, which stays an active unload for a few seconds.
+      unloadedLb: activeUnload && activeUnload.unloadedLb >= thresholdLb ? activeUnload.unloadedLb : 0,
       isMoving: getManualStart()?.isEstimated ?? status.isBaselineMoving,
       isStartUnknown: false,
     };
-    recovery.updateCheckpoint(checkpoint, status.settings.thresholdLb);
+    recovery.updateCheckpoint(checkpoint, thresholdLb);
   }
 
   function describePartialUnload({ partialUnload, settings }: ScaleStatus, timeMs: number): Checkpoint | null {

@@ -84,14 +84,14 @@ function createEpisode({ startMs, endMs }: Interval, unloads: Unload[], hasOutag
   return { startMs: startMs - EPISODE_MARGIN_MS, endMs: endMs + EPISODE_MARGIN_MS, unloads, hasOutage };
 }
 
+function listOutages({ connections }: GroundTruth): Interval[] {
+  return windowed(connections, 2).map(([previous, next]) => ({ startMs: previous!.endMs, endMs: next!.startMs }));
+}
+
 export function listEpisodes(truth: GroundTruth): Episode[] {
-  const outages = windowed(truth.connections, 2).map(([previous, next]) => ({
-    startMs: previous!.endMs,
-    endMs: next!.startMs,
-  }));
   const parts = [
     ...truth.unloads.map((unload) => createEpisode(unload, splitAtVisibleLevel(unload, truth), false)),
-    ...outages.map((outage) => createEpisode(outage, [], true)),
+    ...listOutages(truth).map((outage) => createEpisode(outage, [], true)),
   ];
   const episodes: Episode[] = [];
   for (const part of sortBy(parts, ['startMs'])) {
@@ -107,11 +107,22 @@ export function listEpisodes(truth: GroundTruth): Episode[] {
   return episodes;
 }
 
+/** True when all of unload is inside an outage whose net drop is too small to be revealed. */
+function isHiddenByOutage(unload: Unload, truth: GroundTruth): boolean {
+  return listOutages(truth).some(
+    (outage) =>
+      containsTime(outage, unload.startMs) &&
+      containsTime(outage, unload.endMs) &&
+      calculateDropLb(truth, outage.startMs, outage.endMs) < MIN_REVEALED_DIFFERENCE_LB,
+  );
+}
+
 /** The larger of the net drop over the episode, which a refill reduces, and the declines that a connection showed. */
 export function calculateRevealedLb(episode: Episode, truth: GroundTruth): number {
   if (!episode.hasOutage) return sumWeightsLb(episode.unloads);
   const insetMs = EPISODE_MARGIN_MS - LEVEL_DURATION_MS;
-  const differenceLb = calculateDropLb(truth, episode.startMs + insetMs, episode.endMs - insetMs);
+  const hiddenLb = sumWeightsLb(episode.unloads.filter((unload) => isHiddenByOutage(unload, truth)));
+  const differenceLb = calculateDropLb(truth, episode.startMs + insetMs, episode.endMs - insetMs) - hiddenLb;
   const declinesLb = episode.unloads.flatMap((unload) =>
     truth.connections.map(({ startMs, endMs }) =>
       calculateDropLb(

@@ -47,3 +47,22 @@ test.each([
 ])('reports %s', (_description, entries, outageSeconds) => {
   expect(countDiscrepancies(entries, outageSeconds)).toBe(1);
 });
+
+test.each([
+  [2000, 0],
+  [4000, 1],
+])('no prompt for %i lb in an outage just before the next unload gives %i discrepancies', (topOffLb, expectedCount) => {
+  const truth = {
+    unloads: [
+      { startMs: 70_000, endMs: 75_000, weightLb: topOffLb },
+      { startMs: 100_000, endMs: 140_000, weightLb: 40_000 },
+    ],
+    grainLbBySecond: range(200).map((second) => 1000 * clamp(140 - second, 0, 40) + (second < 75 ? topOffLb : 0)),
+    readings: [],
+    connections: [
+      { startMs: 0, endMs: 60_000 },
+      { startMs: 80_000, endMs: 199_000 },
+    ],
+  };
+  expect(checkUnloads(truth, [RECORD]).discrepancies).toHaveLength(expectedCount);
+});
