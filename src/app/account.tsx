@@ -19,15 +19,15 @@ export default function AccountScreen() {
         first={
           <>
             <ProfileCard />
-            <FarmNameInputs control={control} />
-          </>
-        }
-        second={
-          <>
             <RowGroup>
               <PlanRow />
             </RowGroup>
             {account && <BackupRows />}
+          </>
+        }
+        second={
+          <>
+            <FarmNameInputs control={control} />
             {account && <SessionRows account={account} />}
           </>
         }

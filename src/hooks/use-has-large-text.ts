@@ -1,10 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
-/** The narrowest window, at a fontScale of 1, in which two cards fit side by side with their full content. */
+import { useHasTwoColumns } from './use-has-two-columns';
+
+/** The narrowest column, at a fontScale of 1, in which two cards fit side by side with their full content. */
 const MIN_UNSCALED_WIDTH = 330;
 
-/** True when the system's text size is large for the width of the window. */
+/** True when the system's text size is large for the width of a column. */
 export function useHasLargeText(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_UNSCALED_WIDTH;
+  const columnWidth = useHasTwoColumns() ? width / 2 : width;
+  return columnWidth / fontScale < MIN_UNSCALED_WIDTH;
 }

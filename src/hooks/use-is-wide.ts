@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { layout } from '@/constants/theme';
 
-/** True where the app shows side navigation and two-column layouts. */
+/** True where the app shows side navigation. */
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= layout.wideBreakpoint;
 }

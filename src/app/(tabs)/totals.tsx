@@ -8,7 +8,7 @@ import { SeasonTotals } from '@/components/totals/season-totals';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TwoColumns } from '@/components/ui/two-columns';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import { useSeason } from '@/hooks/use-season';
 
 const TAB_NAMES = ['fields', 'trucks', 'destinations'] as const;
@@ -17,7 +17,7 @@ const TAB_OPTIONS = TAB_NAMES.map((value) => ({ value, label: LIST_APPEARANCE[va
 export default function TotalsScreen() {
   const params = useLocalSearchParams<{ tab?: string }>();
   const { seasonYear } = useSeason();
-  const isWide = useIsWide();
+  const hasTwoColumns = useHasTwoColumns();
   const listName = TAB_NAMES.find((name) => name === params.tab) ?? 'fields';
 
   return (
@@ -43,7 +43,7 @@ export default function TotalsScreen() {
             <SeasonTotals listName={listName} />
           </>
         }
-        second={(isWide || listName === 'destinations') && <BalanceSection />}
+        second={(hasTwoColumns || listName === 'destinations') && <BalanceSection />}
       />
     </Screen>
   );

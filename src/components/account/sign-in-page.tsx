@@ -4,15 +4,15 @@ import { MessagePage } from '@/components/shell/message-page';
 import { ItemRow } from '@/components/ui/item-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { spacing } from '@/constants/theme';
+import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import { useIsShort } from '@/hooks/use-is-short';
-import { useIsWide } from '@/hooks/use-is-wide';
 
 import { SignInButtons } from './sign-in-buttons';
 import { SignInHero } from './sign-in-hero';
 
 export function SignInPage() {
   const isShort = useIsShort();
-  const hasTwoColumns = useIsWide() || isShort;
+  const hasTwoColumns = useHasTwoColumns();
   return (
     <MessagePage>
       <View role="main" style={[styles.page, hasTwoColumns && styles.widePage, isShort && styles.shortPage]}>

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { SyncStatusChip } from '@/components/account/sync-status-chip';
 import { Screen } from '@/components/ui/screen';
 import { layout, spacing } from '@/constants/theme';
+import { useRuntime } from '@/context/runtime-context';
 import { useTodayCaption } from '@/hooks/use-cart-activity';
+import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import { useIsShort } from '@/hooks/use-is-short';
-import { useIsWide } from '@/hooks/use-is-wide';
 import { useRecordingSetup } from '@/hooks/use-recorder';
 import { useRecordingNotices } from '@/hooks/use-recording-notices';
 import { useScaleKeepAwake } from '@/hooks/use-scale-keep-awake';
@@ -26,17 +28,18 @@ const KEYBOARD_CLEARANCE = layout.cabTouchTarget + spacing.xxxl;
 export function CartScreen() {
   useRecordingNotices();
   useScaleKeepAwake();
-  const isWide = useIsWide();
+  const hasTwoColumns = useHasTwoColumns();
   const isShort = useIsShort();
   const { role, cart } = useRecordingSetup().binding;
   const cartId = cart?.id ?? null;
   const todayCaption = useTodayCaption(cartId);
+  const hasTruckQuestion = useStore(useRuntime().truckGauge.fill, (fill) => Boolean(fill?.question));
   // Held here, because an unload or a disconnect removes the moisture button while the operator is typing.
   const [isEditingMoisture, setIsEditingMoisture] = useState(false);
 
   const isWatching = role === 'watch';
-  // In one column, a phone in landscape would have every prompt out of view.
-  const hasTwoColumns = isWide || isShort;
+  // Below the selectors, the truck's question would be out of view on a phone.
+  const isTruckFirst = isShort || (!hasTwoColumns && hasTruckQuestion);
   const weightCard = <WeightCard isFullHeight={hasTwoColumns} onEditMoisture={() => setIsEditingMoisture(true)} />;
   const truckFillCard = !isWatching && <TruckFillCard />;
 
@@ -60,9 +63,9 @@ export function CartScreen() {
           >
             {!hasTwoColumns && weightCard}
             <CartBanners />
-            {isShort && truckFillCard}
+            {isTruckFirst && truckFillCard}
             {!isWatching && <CurrentSelection columnCount={hasTwoColumns ? 1 : 2} />}
-            {!hasTwoColumns && truckFillCard}
+            {!hasTwoColumns && !isTruckFirst && truckFillCard}
             {!isWatching && <SetupChecklist />}
             <LastUnloads cartId={cartId} />
           </KeyboardAwareScrollView>

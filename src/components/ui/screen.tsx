@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, spacing } from '@/constants/theme';
 import { IsTabScreenContext } from '@/context/tab-context';
 import { createStyles } from '@/context/theme-context';
+import { useCapabilities } from '@/hooks/use-capabilities';
+import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import { useIsWideDesktop } from '@/hooks/use-is-desktop';
 import { useIsShort } from '@/hooks/use-is-short';
 import { useIsWide } from '@/hooks/use-is-wide';
@@ -45,7 +47,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isShort = useIsShort();
+  const hasTwoColumns = useHasTwoColumns();
   const isWideDesktop = useIsWideDesktop();
+  const { canEdit } = useCapabilities();
   const isTabScreen = use(IsTabScreenContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const isButtonFloating = Boolean(floatingButton) && !isWideDesktop;
@@ -79,6 +83,8 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={(isShort ? 0 : footerHeight) + spacing.xxl}
+            // A view-only page may have no control from which the keyboard could scroll it.
+            tabIndex={canEdit ? undefined : 0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >
@@ -101,7 +107,7 @@ export function Screen({
             style={[columnStyle, styles.footer, isShort && styles.shortFooter]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {isWide && isScrollable && !isNarrow ? <View style={styles.wideFooter}>{footer}</View> : footer}
+            {hasTwoColumns && isScrollable && !isNarrow ? <View style={styles.wideFooter}>{footer}</View> : footer}
           </View>
         </KeyboardStickyView>
       )}
@@ -126,5 +132,5 @@ const useStyles = createStyles(({ colors }) => ({
   // Lines up with the second of TwoColumns.
   wideFooter: { width: '50%', alignSelf: 'flex-end', gap: spacing.sm, paddingLeft: spacing.xl / 2 },
   footer: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.background },
-  shortFooter: { paddingVertical: spacing.xs },
+  shortFooter: { paddingVertical: spacing.sm },
 }));

@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 
 interface TwoColumnsProps {
   first: ReactNode;
   second: ReactNode;
 }
 
-/** Side by side on a wide screen, and stacked on a narrow one. */
+/** Side by side on a wide screen or a phone in landscape, and otherwise stacked. */
 export function TwoColumns({ first, second }: TwoColumnsProps) {
-  const isWide = useIsWide();
-  const columnStyle = [styles.stack, isWide && styles.wideColumn];
+  const hasTwoColumns = useHasTwoColumns();
+  const columnStyle = [styles.stack, hasTwoColumns && styles.wideColumn];
   return (
-    <View style={isWide ? styles.row : styles.stack}>
+    <View style={hasTwoColumns ? styles.row : styles.stack}>
       <View style={columnStyle}>{first}</View>
       <View style={columnStyle}>{second}</View>
     </View>
