@@ -214,6 +214,13 @@ test('a long list can be searched', async () => {
   expect(screen.queryByText('Red semi')).toBeNull();
 });
 
+test('Delete reports that the records cannot be read', async () => {
+  const { runtime } = await openItem('trucks', 'Red semi');
+  jest.spyOn(runtime.farmData, 'read').mockRejectedValue(new Error('disk I/O error'));
+  await pressButton('Delete');
+  expect(screen.getByText('Red semi could not be deleted. Try again.')).toBeOnTheScreen();
+});
+
 test.each(['/lists/tractors', '/lists/fields/missing'])('%s shows Not found', async (initialUrl) => {
   await renderApp({ initialUrl });
   expect(screen.getByText('Not found')).toBeOnTheScreen();

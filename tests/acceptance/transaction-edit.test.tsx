@@ -232,3 +232,8 @@ describe('splitting', () => {
     expect(await listLoads()).toMatchObject([{ id: 'load', weightLb: 28_000 }]);
   });
 });
+
+test('an unknown id shows "Load not found"', async () => {
+  await renderApp({ initialUrl: '/transactions/missing' });
+  expect(await screen.findByText('Load not found')).toBeOnTheScreen();
+});

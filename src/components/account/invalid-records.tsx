@@ -11,7 +11,7 @@ export function InvalidRecords({ recordCount }: { recordCount: number }) {
   const query = useInvalidRecords();
   return (
     <Section title="Not accepted" trailing={<Text variant="caption">{formatCount(recordCount, 'record')}</Text>}>
-      <QueryView query={query}>
+      <QueryView query={query} isSection>
         {(entityRecords) => (
           <RowGroup>
             {entityRecords.map((entityRecord) => (

@@ -77,7 +77,14 @@ export function KnownWeightScreen({ cart }: { cart: Cart }) {
 
   return (
     <Screen title="Known weight" subtitle={`Calibrate ${cart.name}`}>
-      <TwoColumns first={liveWeight} second={<QueryView query={query}>{() => steps}</QueryView>} />
+      <TwoColumns
+        first={liveWeight}
+        second={
+          <QueryView query={query} isSection>
+            {() => steps}
+          </QueryView>
+        }
+      />
     </Screen>
   );
 }

@@ -107,7 +107,14 @@ export function MonitorCheckScreen() {
 
   return (
     <Screen title="Yield monitor check" subtitle="Check the combine against the cart">
-      <TwoColumns first={liveWeight} second={<QueryView query={query}>{() => steps}</QueryView>} />
+      <TwoColumns
+        first={liveWeight}
+        second={
+          <QueryView query={query} isSection>
+            {() => steps}
+          </QueryView>
+        }
+      />
     </Screen>
   );
 }

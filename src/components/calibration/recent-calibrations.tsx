@@ -14,7 +14,7 @@ export function RecentCalibrations() {
   const query = useCalibrationLog();
   return (
     <Section title="Calibration log">
-      <QueryView query={query}>
+      <QueryView query={query} isSection>
         {(records) => (
           <RowGroup>
             {records.slice(0, RECENT_RECORD_COUNT).map((record) => (

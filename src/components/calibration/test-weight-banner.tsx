@@ -27,7 +27,7 @@ export function TestWeightBanner() {
       message={`Load ${load.loadNumber} (${formatDayAndTime(load.recordedAt)}) may be the calibration weights coming off. It counts in your totals unless you delete it.`}
     >
       <Grid columnCount={2}>
-        <Button label="No, delete" variant="destructive" onPress={() => deleteLoads([load.id], noop)} />
+        <Button label="No, delete" variant="bannerSecondary" onPress={() => deleteLoads([load.id], noop)} />
         <Button label="Yes, keep" onPress={() => confirmation.mutate(load.id)} />
       </Grid>
     </Banner>

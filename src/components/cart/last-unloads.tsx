@@ -27,7 +27,7 @@ export function LastUnloads({ cartId }: { cartId: string | null }) {
 
   return (
     <Section title="Last unloads" trailing={query.data?.length ? seeAllButton : null}>
-      <QueryView query={query}>
+      <QueryView query={query} isSection>
         {(unloads) => (
           <>
             <RowGroup>

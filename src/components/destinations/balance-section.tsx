@@ -34,7 +34,7 @@ export function BalanceSection() {
         )
       }
     >
-      <QueryView query={balancesQuery}>
+      <QueryView query={balancesQuery} isSection>
         {(balances) => (
           <RowGroup>
             {destinations.map((destination) => (

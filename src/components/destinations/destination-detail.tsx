@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import { useBalanceSummary, useCropBalances } from '@/hooks/use-balances';
 import { useCapabilities } from '@/hooks/use-capabilities';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import { joinCaption } from '@/lib/format-text';
 
 import { BalanceCard } from './balance-card';
@@ -21,14 +21,14 @@ import { HistoryList } from './history-list';
 
 export function DestinationDetail({ destination }: { destination: Destination }) {
   const { id, name, type, archived } = destination;
-  const isWide = useIsWide();
+  const hasTwoColumns = useHasTwoColumns();
   const { canEdit } = useCapabilities();
   const balancesQuery = useCropBalances();
   const { holdings, singleCropName } = useBalanceSummary(destination, balancesQuery.data ?? []);
 
   const summary = (
     <View style={styles.summary}>
-      <QueryView query={balancesQuery}>
+      <QueryView query={balancesQuery} isSection>
         {(balances) => <BalanceCard destination={destination} balances={balances} />}
       </QueryView>
       {holdings.some(({ weightLb }) => weightLb < 0) && (
@@ -46,7 +46,7 @@ export function DestinationDetail({ destination }: { destination: Destination })
           onPress={() => router.push({ pathname: '/transfers/new', params: { destinationId: id } })}
         />
       )}
-      {isWide && balancesQuery.data && <BalanceStatement destinationId={id} balances={balancesQuery.data} />}
+      {hasTwoColumns && balancesQuery.data && <BalanceStatement destinationId={id} balances={balancesQuery.data} />}
     </View>
   );
 
@@ -57,7 +57,7 @@ export function DestinationDetail({ destination }: { destination: Destination })
       isScrollable={false}
       actions={
         <>
-          {isWide && <UnitPicker />}
+          {hasTwoColumns && <UnitPicker />}
           {canEdit && (
             <IconButton
               icon="pencil-outline"
@@ -69,9 +69,9 @@ export function DestinationDetail({ destination }: { destination: Destination })
       }
     >
       <View style={styles.columns}>
-        {isWide && <ScrollView style={styles.summaryColumn}>{summary}</ScrollView>}
+        {hasTwoColumns && <ScrollView style={styles.summaryColumn}>{summary}</ScrollView>}
         <View style={styles.historyColumn}>
-          <HistoryList destinationId={id} header={!isWide && summary} />
+          <HistoryList destinationId={id} header={!hasTwoColumns && summary} />
         </View>
       </View>
     </Screen>

@@ -59,7 +59,7 @@ export function HistoryList({ destinationId, header }: HistoryListProps) {
           </View>
         }
         ListEmptyComponent={
-          <QueryView query={historyQuery}>
+          <QueryView query={historyQuery} isSection>
             {() => (
               <EmptyView
                 icon="history"

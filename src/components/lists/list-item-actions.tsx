@@ -1,7 +1,9 @@
 import type { ListItem, ListName } from '@cartload/domain/entities/lists';
+import { useMutation } from '@tanstack/react-query';
 
 import { Button } from '@/components/ui/button';
 import { Grid } from '@/components/ui/grid';
+import { useToast } from '@/context/toast-context';
 import { useListItemActions } from '@/hooks/use-list-item-actions';
 
 interface ListItemActionsProps {
@@ -12,6 +14,11 @@ interface ListItemActionsProps {
 
 export function ListItemActions({ listName, item, closeForm }: ListItemActionsProps) {
   const { archiveItem, restoreItem, deleteItem } = useListItemActions(listName, item, closeForm);
+  const showToast = useToast();
+  const deletion = useMutation({
+    mutationFn: deleteItem,
+    onError: () => showToast({ message: `${item.name} could not be deleted. Try again.`, isError: true }),
+  });
   return (
     <Grid columnCount={2}>
       {item.archived ? (
@@ -19,7 +26,13 @@ export function ListItemActions({ listName, item, closeForm }: ListItemActionsPr
       ) : (
         <Button label="Archive" icon="archive-outline" variant="secondary" isCompact onPress={archiveItem} />
       )}
-      <Button label="Delete" icon="trash-can-outline" variant="destructive" isCompact onPress={deleteItem} />
+      <Button
+        label="Delete"
+        icon="trash-can-outline"
+        variant="destructive"
+        isCompact
+        onPress={() => deletion.mutate()}
+      />
     </Grid>
   );
 }

@@ -17,7 +17,7 @@ export function LatestLoads({ range }: { range: TimeRange }) {
       title="Latest loads"
       trailing={<Chip label="See all" trailingIcon="chevron-right" onPress={() => router.navigate('/transactions')} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} isSection>
         {(transactions) => (
           <RowGroup>
             {transactions.slice(0, LATEST_LOAD_COUNT).map((transaction) => (

@@ -55,7 +55,7 @@ export function OverviewScreen() {
               <CropCards cropTotals={totals.cropTotals} maxColumnCount={isWide ? 4 : 2} />
               <LiveCarts />
               <Section title="Harvest per day">
-                <QueryView query={activityQuery}>
+                <QueryView query={activityQuery} isSection>
                   {({ dayTotals }) => <DailyHarvestChart dayTotals={dayTotals} />}
                 </QueryView>
               </Section>

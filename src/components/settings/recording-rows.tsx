@@ -22,10 +22,14 @@ export function RecordingRows({ cart }: { cart: Cart }) {
   const unit = useMassUnit();
   const [isAlarmEnabled, setIsAlarmEnabled] = usePreference('isTruckAlarmEnabled');
   const [isThresholdOpen, setIsThresholdOpen] = useState(false);
-  const closeThreshold = () => setIsThresholdOpen(false);
   const saveSettings = useFarmMutation((scope, settings: Partial<CartSettings>) =>
     updateCartSettings(scope, cart.id, settings),
   );
+
+  function closeThreshold() {
+    setIsThresholdOpen(false);
+    saveSettings.reset();
+  }
 
   return (
     <>
@@ -56,6 +60,7 @@ export function RecordingRows({ cart }: { cart: Cart }) {
       {isThresholdOpen && (
         <ThresholdSheet
           thresholdLb={cart.thresholdLb}
+          hasSaveFailed={saveSettings.isError}
           onSave={(settings) => saveSettings.mutate(settings, { onSuccess: closeThreshold })}
           onClose={closeThreshold}
         />

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
 import { EmptyView } from '@/components/ui/empty-view';
 import { Grid } from '@/components/ui/grid';
 import { QueryView } from '@/components/ui/query-view';
@@ -24,37 +23,32 @@ export function LiveCartGrid() {
 
   return (
     <View style={styles.container} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      <QueryView query={query} errorMessage="Live weights need an internet connection. Every cart keeps recording.">
-        {({ carts, serverClockOffsetMs }) => (
-          <>
-            {query.isError && (
-              <Banner
-                tone="warning"
-                icon="cloud-off-outline"
-                title="These weights aren’t updating"
-                message="This device can’t reach the server. Every cart keeps recording."
-              />
-            )}
-            {carts.length === 0 ? (
-              <EmptyView
-                icon="scale"
-                title="No carts yet"
-                message="A cart appears here once a team device connects to its scale."
-              />
-            ) : (
-              <Grid columnCount={getColumnCount(carts.length)} gap={spacing.md}>
-                {carts.map((cart) => (
-                  <LiveCartCard
-                    key={cart.id}
-                    cart={cart}
-                    serverClockOffsetMs={serverClockOffsetMs}
-                    onPress={isOwner ? () => router.push(`/team/carts/${cart.id}`) : undefined}
-                  />
-                ))}
-              </Grid>
-            )}
-          </>
-        )}
+      <QueryView
+        query={query}
+        isSection
+        staleTitle="These weights aren’t updating"
+        errorMessage="Live weights need an internet connection. Every cart keeps recording."
+      >
+        {({ carts, serverClockOffsetMs }) =>
+          carts.length === 0 ? (
+            <EmptyView
+              icon="scale"
+              title="No carts yet"
+              message="A cart appears here once a team device connects to its scale."
+            />
+          ) : (
+            <Grid columnCount={getColumnCount(carts.length)} gap={spacing.md}>
+              {carts.map((cart) => (
+                <LiveCartCard
+                  key={cart.id}
+                  cart={cart}
+                  serverClockOffsetMs={serverClockOffsetMs}
+                  onPress={isOwner ? () => router.push(`/team/carts/${cart.id}`) : undefined}
+                />
+              ))}
+            </Grid>
+          )
+        }
       </QueryView>
     </View>
   );

@@ -11,7 +11,7 @@ import { MemberList } from './member-list';
 export function TeamMembers() {
   const isOwner = useAccount()?.role === 'owner';
   return (
-    <QueryView query={useTeam()} errorMessage="The member list needs an internet connection.">
+    <QueryView query={useTeam()} isSection errorMessage="The member list needs an internet connection.">
       {(team) => (
         <TwoColumns
           first={<LicenseCard team={team} isOwner={isOwner} />}

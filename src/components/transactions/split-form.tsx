@@ -56,11 +56,19 @@ export function SplitForm({ source }: { source: Transaction }) {
       subtitle={subtitle}
       isNarrow
       footer={
-        <Button
-          label="Split"
-          isBusy={isSubmitting || splitting.isPending || splitting.isSuccess}
-          onPress={submitForm}
-        />
+        <>
+          {/* No input takes the focus for this error, so it stays beside the button. */}
+          {errors.fieldId && (
+            <Text variant="caption" color="error" role="alert">
+              {errors.fieldId.message}
+            </Text>
+          )}
+          <Button
+            label="Split"
+            isBusy={isSubmitting || splitting.isPending || splitting.isSuccess}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <Text color="foregroundMuted">
@@ -71,11 +79,6 @@ export function SplitForm({ source }: { source: Transaction }) {
         <LoadWeightInput label="Weight to move" initialWeightLb={getDefaultPartWeightLb(source)} />
         <LoadSelectionEditor recordedAt={source.recordedAt} />
       </FormProvider>
-      {errors.fieldId && (
-        <Text variant="caption" color="error" role="alert">
-          {errors.fieldId.message}
-        </Text>
-      )}
       {partWeightLb !== null && (
         <Section title="After the split">
           <RowGroup>

@@ -41,7 +41,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       {toast && (
         <View style={[styles.layer, { top: insets.top + spacing.sm }]}>
-          <Animated.View role="status" entering={FadeInUp.duration(durationsMs.entrance)} style={styles.toast}>
+          <Animated.View
+            role="status"
+            entering={FadeInUp.duration(durationsMs.entrance)}
+            style={[styles.toast, toast.isError && styles.errorToast]}
+          >
             <Icon name={toast.isError ? 'alert-circle' : 'check-circle'} color="background" />
             <Text variant="label" color="background" style={styles.message}>
               {toast.message}
@@ -75,6 +79,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.foreground,
     boxShadow: shadows.floating,
   },
+  errorToast: { backgroundColor: colors.error },
   message: { flex: 1, padding: spacing.md },
   action: { minHeight: layout.cabTouchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },

@@ -5,7 +5,11 @@ import { OfferPicker } from './offer-picker';
 
 export function StoreOffers() {
   return (
-    <QueryView query={usePlanOffers()} errorMessage="The App Store didn’t send its prices. Check your connection.">
+    <QueryView
+      query={usePlanOffers()}
+      isSection
+      errorMessage="The App Store didn’t send its prices. Check your connection."
+    >
       {(offers) => <OfferPicker offers={offers} />}
     </QueryView>
   );
