@@ -56,7 +56,7 @@ test('a suggested field without a crop asks for it', async () => {
 
 test('a declined field is not offered on the next fill', async () => {
   const { scale } = await fillInCreekBottom();
-  await pressButton('Not Creek Bottom');
+  await pressButton('No, not Creek Bottom');
   scale.setWeight(50_000);
   await advanceTime(FILL_DETECTION_MS);
   expect(screen.queryByText('Harvesting Creek Bottom?')).toBeNull();

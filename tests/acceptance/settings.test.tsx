@@ -92,6 +92,22 @@ test('rejects a threshold below the minimum', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/from 100 to 50,000 lb/);
 });
 
+test('a threshold that fails to save is reported inside its sheet', async () => {
+  const { services } = await renderSettingsWithCart();
+  await pressButton('Detection threshold');
+  services.sqlDriver.isDiskFull = true;
+  await pressButton('Save');
+  expect(screen.getByText('The threshold is unchanged. Try again.')).toBeOnTheScreen();
+});
+
+test('closing the sheet with a typed threshold asks first', async () => {
+  await renderSettingsWithCart();
+  await pressButton('Detection threshold');
+  await enterText('Smallest unload', '1,200');
+  await pressButton('Close');
+  expect(screen.getByText('Save this threshold?')).toBeOnTheScreen();
+});
+
 test('an unedited threshold is not changed by rounding to kilograms', async () => {
   const { listRecords } = await renderSettingsWithCart({ preferences: { unit: 'kg' } });
   await pressButton('Detection threshold');
@@ -99,9 +115,9 @@ test('an unedited threshold is not changed by rounding to kilograms', async () =
   expect(await listRecords('carts')).toMatchObject([{ thresholdLb: 500 }]);
 });
 
-test('turns the truck fill sound off', async () => {
+test('a press on its row turns the truck fill sound off', async () => {
   const { runtime } = await renderSettingsWithCart();
-  fireEvent(screen.getByLabelText('Truck fill sound'), 'valueChange', false);
+  fireEvent.press(screen.getByText('Truck fill sound'));
   expect(runtime.preferences.getState().isTruckAlarmEnabled).toBe(false);
 });
 

@@ -50,6 +50,11 @@ describe('Totals', () => {
     expect(await findRow(/Red semi/)).toHaveTextContent(/1 load · 450 dry bu/);
   });
 
+  test('a truck that hauled two crops lists the weight of each', async () => {
+    await renderHarvest('/totals?tab=trucks', { extraLoads: [{ cropId: 'crop-wheat', weightLb: 6000 }] });
+    expect(await findRow(/Red semi/)).toHaveTextContent(/Corn28,000 lbWheat6,000 lb/);
+  });
+
   test('choosing another season shows its loads only', async () => {
     await renderHarvest('/totals', { extraLoads: [{ weightLb: 9000, recordedAt: LAST_SEASON }] });
     await pressButton('Season: 2026');
@@ -94,6 +99,30 @@ describe('Totals', () => {
   });
 });
 
+describe('when the records cannot be read', () => {
+  function failReads({ runtime }) {
+    return jest.spyOn(runtime.farmData, 'read').mockRejectedValue(new Error('disk I/O error'));
+  }
+
+  test('Try again loads the totals', async () => {
+    const read = failReads(await renderHarvest('/more'));
+    await openTab('Totals');
+    expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
+
+    read.mockRestore();
+    await pressButton('Try again');
+    expect(await findRow(/28,000 lb/)).toBeOnTheScreen();
+  });
+
+  test('totals that lack a new load are marked as out of date', async () => {
+    const app = await renderHarvest('/totals');
+    await findRow(/28,000 lb/);
+    failReads(app);
+    await app.write((scope) => insertTransaction(scope, CORN_LOAD));
+    expect(await screen.findByText('This may be out of date')).toBeOnTheScreen();
+  });
+});
+
 describe('Destination', () => {
   test('the fill level includes the loads of earlier seasons', async () => {
     await renderHarvest('/destinations/bin', { extraLoads: [{ weightLb: 14_000, recordedAt: LAST_SEASON }] });
@@ -120,6 +149,11 @@ describe('Destination', () => {
     await pressButton('View transactions');
     expect(await findRow(/Red semi → Bin A/)).toBeOnTheScreen();
     expect(screen.queryByText(/Spare bag/)).toBeNull();
+  });
+
+  test('an unknown id shows "Destination not found"', async () => {
+    await renderApp({ initialUrl: '/destinations/missing' });
+    expect(screen.getByText('Destination not found')).toBeOnTheScreen();
   });
 
   test('the pencil opens the destination form', async () => {

@@ -49,7 +49,7 @@ describe('the list', () => {
   test('shows the field, truck, destination, weight and time of a load', async () => {
     await openList();
     expect(await screen.findByRole('button', { name: /North 80/ })).toHaveTextContent(
-      'North 80Red semi → Bin A28,000 lb9:05 AM',
+      'North 8028,000 lbRed semi → Bin A9:05 AM',
     );
   });
 

@@ -12,16 +12,17 @@ import { BACKUP_APPEARANCE } from './backup-appearance';
 import { HeroHeading } from './hero-heading';
 
 export function BackupCard() {
-  const { label, icon, message } = BACKUP_APPEARANCE[useBackupState()];
+  const { label, icon, tone, message } = BACKUP_APPEARANCE[useBackupState()];
   const status = useSyncStatus();
   return (
     <HeroCard style={styles.card}>
-      <HeroHeading icon={icon} title={label} caption={message} />
+      <HeroHeading icon={icon} tone={tone === 'primary' ? 'hero' : tone} title={label} caption={message} />
       {status.progress && (
         <View style={styles.progress}>
           <ProgressBar
             fraction={status.progress.completedCount / status.progress.totalCount}
             color="grain"
+            trackColor="heroControl"
             height={8}
           />
           <Text variant="label" color="onHero">

@@ -3,14 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { spacing, type Tone } from '@/constants/theme';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
 
-export function HeroHeading({ icon, title, caption }: { icon: IconName; title: string; caption: string }) {
+interface HeroHeadingProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  caption: string;
+}
+
+export function HeroHeading({ icon, tone = 'hero', title, caption }: HeroHeadingProps) {
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} tone="hero" size={60} />
+      <IconTile icon={icon} tone={tone} size={60} />
       <View style={styles.text}>
         <Text
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'figure'}

@@ -32,7 +32,7 @@ export function CandidateRow({ candidate, isSelected, onSelectedChange, onRename
     <>
       <OutlineThumbnail boundary={boundary} size={64} />
       <View style={styles.text}>
-        <Text variant="heading" numberOfLines={4}>
+        <Text variant="heading" numberOfLines={8}>
           {name}
         </Text>
         <Text variant="caption">

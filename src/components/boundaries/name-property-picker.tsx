@@ -13,6 +13,11 @@ interface NamePropertyPickerProps {
 
 const MAX_CAPTION_LENGTH = 100;
 
+function formatExamples(examples: string[]): string {
+  const text = examples.join(', ');
+  return text.length > MAX_CAPTION_LENGTH ? `${text.slice(0, MAX_CAPTION_LENGTH)}…` : text;
+}
+
 export function NamePropertyPicker({ outlines, nameProperty, onChange }: NamePropertyPickerProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -30,7 +35,7 @@ export function NamePropertyPicker({ outlines, nameProperty, onChange }: NamePro
           options={listNameProperties(outlines).map(({ property, examples }) => ({
             value: property,
             label: property,
-            caption: examples.join(', ').slice(0, MAX_CAPTION_LENGTH),
+            caption: formatExamples(examples),
           }))}
           selectedValue={nameProperty}
           onSelect={onChange}

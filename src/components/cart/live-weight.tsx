@@ -10,7 +10,7 @@ import { useLiveValue, useRecordingSetup } from '@/hooks/use-recorder';
 import { WeightReadout } from './weight-readout';
 
 /** The cart's weight in the user's unit, or the reason why there is none. */
-export function LiveWeight({ maxFontSize }: { maxFontSize?: number }) {
+export function LiveWeight({ maxFontSize, isLarge }: { maxFontSize?: number; isLarge: boolean }) {
   const [unit] = usePreference('unit');
   const crop = findById(useCatalog().crops, useRecordingSetup().selection.cropId);
   const weightLb = useLiveValue((state) => state.weightLb);
@@ -26,7 +26,7 @@ export function LiveWeight({ maxFontSize }: { maxFontSize?: number }) {
     <>
       <WeightReadout label="Cart weight" amount={amount} unit={unit} maxFontSize={maxFontSize} />
       {amount === null && (
-        <Text variant="heading" color="onHeroGrain" isCentered aria-live="polite">
+        <Text variant={isLarge ? 'title' : 'heading'} color="onHeroGrain" isCentered aria-live="polite">
           {getMissingReason()}
         </Text>
       )}

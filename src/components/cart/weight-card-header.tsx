@@ -16,8 +16,8 @@ export function WeightCardHeader() {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   const { binding } = useRecordingSetup();
-  const connectionLabel = binding.role === 'record' ? 'Connected' : 'Watching only';
-  const isAbbreviated = binding.role === 'record' && width / fontScale < MIN_FULL_LABEL_WIDTH;
+  const recordingLabel = width / fontScale < MIN_FULL_LABEL_WIDTH ? 'On' : 'Connected';
+  const connectionLabel = binding.role === 'record' ? recordingLabel : 'Watching only';
   return (
     <View style={styles.row} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <View style={styles.stability}>
@@ -26,7 +26,7 @@ export function WeightCardHeader() {
       <View style={styles.connection}>
         <HeroChip
           icon="bluetooth"
-          label={isAbbreviated ? 'On' : connectionLabel}
+          label={connectionLabel}
           accessibilityLabel={`Scale: ${connectionLabel}`}
           onPress={() => router.push('/scale')}
         />

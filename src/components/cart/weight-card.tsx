@@ -41,7 +41,7 @@ export function WeightCard({ isFullHeight, onEditMoisture }: WeightCardProps) {
         <>
           <WeightCardHeader />
           <View style={styles.weight}>
-            <LiveWeight maxFontSize={isTablet ? TABLET_FONT_SIZE : phoneFontSize} />
+            <LiveWeight maxFontSize={isTablet ? TABLET_FONT_SIZE : phoneFontSize} isLarge={isTablet} />
           </View>
           {isTablet && <WeightChart />}
           <WeightControls onEditMoisture={onEditMoisture} />

@@ -22,7 +22,8 @@ export function CropStandardInputs<Values extends FieldValues, Output>({
         <FormInput control={control} name={moistureName} label="Standard moisture" suffix="%" isNumeric />
       </Grid>
       <Text variant="caption">
-        Use the standards that the crop is traded at, such as 56 lb/bu and 15% for corn, not what a sample measured.
+        Use the standards that the crop is traded at, such as 56&nbsp;lb/bu and 15% for corn, not what a sample
+        measured.
       </Text>
     </>
   );

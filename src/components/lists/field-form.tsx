@@ -55,10 +55,8 @@ export function FieldForm({ field }: { field: Field | null }) {
         <FormInput control={control} name="acres" label="Acres" suffix="ac" isNumeric />
         <FormInput control={control} name="insuranceUnit" label="Insurance unit" autoCorrect={false} />
       </Grid>
-      <Grid columnCount={2}>
-        <FormInput control={control} name="landlordName" label="Landlord" autoCapitalize="words" />
-        <FormInput control={control} name="landlordSharePct" label="Landlord’s share" suffix="%" isNumeric />
-      </Grid>
+      <FormInput control={control} name="landlordName" label="Landlord" autoCapitalize="words" />
+      <FormInput control={control} name="landlordSharePct" label="Landlord’s share" suffix="%" isNumeric />
       <Text variant="caption">
         Only the name is required. Earlier seasons keep their figures, and all but the crop carry on into later seasons.
       </Text>

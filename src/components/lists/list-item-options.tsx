@@ -65,7 +65,7 @@ export function ListItemOptions({
         </Text>
       )}
       <OptionList<string | null>
-        options={[...options, { value: null, label: noneLabel ?? `No ${noun}` }]}
+        options={[...options, { value: null, label: noneLabel ?? `No ${noun}`, icon: 'cancel', tone: 'neutral' }]}
         selectedValue={selectedId}
         onSelect={onSelect}
       />

@@ -36,6 +36,8 @@ export function SideNavigation({ activePath }: { activePath: string }) {
                 key={path}
                 role="tab"
                 aria-selected={isActive}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={label}
                 onPress={() => openTab(path)}
                 style={[styles.tab, isActive && styles.activeTab]}
               >

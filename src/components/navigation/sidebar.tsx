@@ -29,9 +29,7 @@ export function Sidebar({ activePath, hasUnsavedForm }: SidebarProps) {
         <Logo size={40} />
         <View style={styles.names}>
           <Text variant="value">Cartload</Text>
-          <Text variant="caption" numberOfLines={1}>
-            {farm.name}
-          </Text>
+          <Text variant="caption">{farm.name}</Text>
         </View>
       </View>
       <ScrollView contentContainerStyle={styles.groups}>

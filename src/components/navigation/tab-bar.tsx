@@ -37,6 +37,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={routeName}
               role="tab"
               aria-selected={index === activeIndex}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => navigation.navigate(routeName)}
               style={[styles.tab, isShort && styles.inlineTab]}
             >

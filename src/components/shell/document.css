@@ -6,6 +6,11 @@
   box-shadow: inset 0 0 0 4px var(--color-surface);
 }
 
+/* A visited tab stays mounted behind the open one, where the Tab key would reach its controls. */
+[aria-hidden='true']:has(h1) {
+  visibility: hidden;
+}
+
 html {
   scrollbar-color: color-mix(in srgb, var(--color-foreground-muted) 45%, transparent) transparent;
 }

@@ -33,7 +33,7 @@ export function FieldSuggestionBanner() {
           <Grid columnCount={2}>
             <Button
               label="No"
-              accessibilityLabel={`Not ${field.name}`}
+              accessibilityLabel={`No, not ${field.name}`}
               variant="bannerSecondary"
               onPress={() => dismissField(field.id)}
             />

@@ -8,7 +8,7 @@ export function CartDetail({ icon, color, text }: { icon: IconName; color: Color
   return (
     <View style={styles.detail}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="label" color="foregroundMuted" numberOfLines={1} style={styles.text}>
+      <Text variant="label" color="foregroundMuted" style={styles.text}>
         {text}
       </Text>
     </View>

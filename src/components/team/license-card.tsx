@@ -1,19 +1,16 @@
 import type { Team } from '@cartload/domain/api/team';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import { HeroHeading } from '@/components/account/hero-heading';
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/hero-card';
-import { radii } from '@/constants/theme';
-import { createStyles } from '@/context/theme-context';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { useInviteCreation } from '@/hooks/use-team';
 import { formatCount } from '@/lib/format-number';
 
 import { InviteSheet } from './invite-sheet';
 
 export function LicenseCard({ team: { licenseCount, members }, isOwner }: { team: Team; isOwner: boolean }) {
-  const styles = useStyles();
   const invite = useInviteCreation();
   const usedCount = Math.min(members.length, licenseCount);
   const unusedCount = licenseCount - usedCount;
@@ -29,9 +26,7 @@ export function LicenseCard({ team: { licenseCount, members }, isOwner }: { team
             : 'Each member uses one, the owner included'
         }
       />
-      <View aria-hidden style={styles.track}>
-        <View style={[styles.fill, { width: `${(100 * usedCount) / licenseCount}%` }]} />
-      </View>
+      <ProgressBar fraction={usedCount / licenseCount} color="grain" trackColor="heroControl" height={8} />
       {isOwner && unusedCount > 0 && (
         <Button
           label="Invite a member"
@@ -53,8 +48,3 @@ export function LicenseCard({ team: { licenseCount, members }, isOwner }: { team
     </HeroCard>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  track: { height: 8, borderRadius: radii.pill, backgroundColor: colors.heroControl },
-  fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.grain },
-}));

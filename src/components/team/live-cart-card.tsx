@@ -48,7 +48,7 @@ export function LiveCartCard({ cart, serverClockOffsetMs, onPress }: LiveCartCar
   const card = (
     <Card style={[styles.card, status === 'unloading' && styles.unloading, isOffline && styles.offline]}>
       <View style={styles.row}>
-        <Text variant="heading" numberOfLines={2} style={styles.fill}>
+        <Text variant="heading" style={styles.fill}>
           {cart.name}
         </Text>
         <Badge {...STATUS_BADGES[status]} />

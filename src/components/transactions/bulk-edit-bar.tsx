@@ -88,14 +88,7 @@ export function BulkEditBar({ selectedIds, range, isInline, onDone }: BulkEditBa
 }
 
 const useStyles = createStyles((theme) => ({
-  bar: {
-    ...getCardStyle(theme),
-    width: '100%',
-    maxWidth: 560,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-  },
+  bar: { ...getCardStyle(theme), flexDirection: 'row', flexWrap: 'wrap' },
   inlineBar: { flexDirection: 'row', gap: spacing.sm },
   action: {
     flexGrow: 1,

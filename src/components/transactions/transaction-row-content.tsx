@@ -23,25 +23,33 @@ export function TransactionRowContent({ transaction, caption }: TransactionRowCo
 
   return (
     <View style={styles.content}>
-      <View style={styles.names}>
-        <Text variant="heading">{findById(fields, transaction.fieldId)?.name ?? 'No field'}</Text>
-        <Text variant="caption">{`${truckName} → ${destinationName}`}</Text>
-      </View>
-      <View style={styles.figures}>
+      <View style={styles.line}>
+        <Text variant="heading" style={styles.names}>
+          {findById(fields, transaction.fieldId)?.name ?? 'No field'}
+        </Text>
         <Text variant="value">{transaction.isEstimated && hint === null ? `≈ ${weight}` : weight}</Text>
-        {hint !== null && (
-          <Text variant="caption" color="warning">
-            {hint}
+      </View>
+      <View style={styles.line}>
+        <Text variant="caption" style={styles.names}>{`${truckName} → ${destinationName}`}</Text>
+        <View style={styles.captions}>
+          {hint !== null && (
+            <Text variant="caption" color="warning">
+              {hint}
+            </Text>
+          )}
+          <Text variant="caption" style={styles.caption}>
+            {caption}
           </Text>
-        )}
-        <Text variant="caption">{caption}</Text>
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  names: { flex: 1, gap: 2 },
-  figures: { alignItems: 'flex-end' },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  line: { flexDirection: 'row', gap: spacing.md },
+  names: { flex: 1 },
+  captions: { maxWidth: '52%', alignItems: 'flex-end' },
+  caption: { textAlign: 'right' },
 });

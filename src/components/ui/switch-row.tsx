@@ -4,6 +4,7 @@ import { useTheme } from '@/context/theme-context';
 
 import type { IconName } from './icon';
 import { ItemRow } from './item-row';
+import { Touchable } from './touchable';
 
 interface SwitchRowProps {
   title: string;
@@ -13,6 +14,7 @@ interface SwitchRowProps {
   onChange(value: boolean): void;
 }
 
+/** The whole row is the touch target. A screen reader and the keyboard reach only the switch. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
   // react-native-web reads the color of an enabled thumb from its own prop.
@@ -26,5 +28,9 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       {...thumbColors}
     />
   );
-  return <ItemRow {...rowProps} trailing={control} />;
+  return (
+    <Touchable role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <ItemRow {...rowProps} trailing={control} />
+    </Touchable>
+  );
 }

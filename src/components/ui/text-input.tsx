@@ -16,10 +16,14 @@ export interface TextInputProps extends InputFrameProps, Omit<NativeTextInputPro
   onBlur?(): void;
 }
 
+/** The longest number that fits half a phone's width at the `figure` size. */
+const MAX_LARGE_NUMBER_LENGTH = 9;
+
 export function TextInput({ label, hint, error, isNumeric, suffix, onBlur, ...inputProps }: TextInputProps) {
   const styles = useStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isLongNumber = isNumeric && (inputProps.value ?? '').length > MAX_LARGE_NUMBER_LENGTH;
 
   function handleBlur() {
     setIsFocused(false);
@@ -36,7 +40,12 @@ export function TextInput({ label, hint, error, isNumeric, suffix, onBlur, ...in
         cursorColor={theme.colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, isNumeric && styles.numeric, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          isNumeric && styles.numeric,
+          isLongNumber && styles.longNumber,
+          inputProps.multiline && styles.multiline,
+        ]}
         {...inputProps}
       />
       {suffix ? <Text variant="caption">{suffix}</Text> : null}
@@ -58,5 +67,6 @@ const useStyles = createStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   numeric: { fontFamily: fonts.bold, fontSize: typography.figure.fontSize, fontVariant: ['tabular-nums'] },
+  longNumber: { fontSize: typography.value.fontSize },
   multiline: { minHeight: 92, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));
