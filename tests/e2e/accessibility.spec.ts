@@ -1,11 +1,21 @@
 import type { Page } from '@playwright/test';
 
 import { injectAxe, listViolations } from './support/accessibility';
-import { collectErrors, getButton, waitForBackup } from './support/actions';
+import { collectErrors, getButton, openSidebarPage, waitForBackup } from './support/actions';
 import type { TestFarm } from './support/farm';
 import { expect, test } from './support/fixtures';
 import { pairScale } from './support/phone';
 import { listRoutePaths, openRoute } from './support/routes';
+
+/** The buttons that open each kind of sheet and dialog. */
+const DIALOG_BUTTONS_BY_ROUTE = {
+  '/transactions': ['Filter by date', /^Unit/],
+  '/lists/trucks/truck-red': ['Delete'],
+  '/team': ['Invite a member'],
+  '/scale': [/^Change setup/, 'Forget this scale'],
+  '/settings': [/^Detection threshold/],
+  '/': [/^Truck/, /^Moisture/],
+};
 
 test.use({ licenseCount: 3 });
 test.slow();
@@ -29,8 +39,30 @@ test('no phone route has a serious axe violation or a console error', async ({ p
   await checkEveryRoute(phone, farm);
 });
 
+test('no sheet or dialog has a serious axe violation', async ({ phone }) => {
+  await pairScale(phone);
+  await injectAxe(phone);
+  for (const [routePath, buttonNames] of Object.entries(DIALOG_BUTTONS_BY_ROUTE)) {
+    await openRoute(phone, routePath);
+    for (const buttonName of buttonNames) {
+      await getButton(phone, buttonName).click();
+      await expect(phone.getByRole('dialog')).toBeVisible();
+      expect.soft(await listViolations(phone, '[role="dialog"]'), `axe violations after ${buttonName}`).toEqual([]);
+      await phone.keyboard.press('Escape');
+      await expect(phone.getByRole('dialog')).toBeHidden();
+    }
+  }
+});
+
 test('no desktop route has a serious axe violation or a console error', async ({ sharedDesktop: page, sharedFarm }) => {
   await checkEveryRoute(page, sharedFarm);
+});
+
+test('the keyboard cannot reach the controls of a covered tab', async ({ sharedDesktop: page }) => {
+  await openSidebarPage(page, 'Totals');
+  const overviewButton = page.getByRole('button', { name: 'See all', includeHidden: true });
+  await overviewButton.focus();
+  await expect(overviewButton).not.toBeFocused();
 });
 
 test('the sign-in page has no serious axe violation', async ({ page }) => {

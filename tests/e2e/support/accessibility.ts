@@ -14,8 +14,8 @@ export async function injectAxe(page: Page): Promise<void> {
   await page.evaluate(axeCore.source);
 }
 
-/** Describes each serious or critical axe violation of the current screen, in the light and the dark theme. */
-export async function listViolations(page: Page): Promise<string[]> {
+/** Describes each serious or critical axe violation within selector, in the light and the dark theme. */
+export async function listViolations(page: Page, selector = 'html'): Promise<string[]> {
   const descriptions: string[] = [];
   // Starting with the current theme saves one render of every mounted screen.
   const isDark = await page.evaluate(() => document.documentElement.style.colorScheme === 'dark');
@@ -23,8 +23,9 @@ export async function listViolations(page: Page): Promise<string[]> {
     await page.emulateMedia({ colorScheme });
     await page.waitForFunction((scheme) => document.documentElement.style.colorScheme === scheme, colorScheme);
     const violations = await page.evaluate(
-      async (options) => (await axe.run({ ...options, resultTypes: ['violations'], selectors: false })).violations,
-      RUN_OPTIONS_BY_SCHEME[colorScheme],
+      async ({ context, options }) =>
+        (await axe.run(context, { ...options, resultTypes: ['violations'], selectors: false })).violations,
+      { context: selector, options: RUN_OPTIONS_BY_SCHEME[colorScheme] },
     );
     for (const { id, impact, nodes } of violations) {
       if (impact !== 'serious' && impact !== 'critical') continue;

@@ -1,3 +1,5 @@
+import { createDefaultCrops } from '@cartload/domain/default-crops';
+import { MAX_LOAD_WEIGHT_LB, MAX_NAME_LENGTH } from '@cartload/domain/entities/common';
 import type { FastifyInstance } from 'fastify';
 
 import { createDemoSeason } from '../../../dev/demo/demo-season';
@@ -22,3 +24,26 @@ export async function createFarm(app: FastifyInstance, { licenseCount, transacti
 }
 
 export type TestFarm = Awaited<ReturnType<typeof createFarm>>;
+
+/** The second name has no position at which a line may break. */
+export const LONGEST_NAMES = ['Lindqvist homestead', 'LindqvistHomestead'].map((text) =>
+  text.padEnd(MAX_NAME_LENGTH, text),
+);
+
+/** Gives the lists and carts of farm LONGEST_NAMES, and each of its loads the maximum weight. */
+export async function maximizeRecords({ client, transactions }: TestFarm): Promise<void> {
+  const { farmId } = client.account;
+  const { fields, trucks, destinations, carts } = createDemoSeason(farmId, { transactionCount: 0 });
+  const updatedAt = new Date().toISOString();
+  const renameItems = <Item>(items: Item[]) =>
+    items.map((item, index) => ({ ...item, updatedAt, name: LONGEST_NAMES[index % LONGEST_NAMES.length]! }));
+
+  await pushAllRecords(client, {
+    crops: renameItems(createDefaultCrops(farmId)),
+    fields: renameItems(fields),
+    trucks: renameItems(trucks),
+    destinations: renameItems(destinations),
+    carts: renameItems(carts),
+    transactions: transactions.map((transaction) => ({ ...transaction, updatedAt, weightLb: MAX_LOAD_WEIGHT_LB })),
+  });
+}
