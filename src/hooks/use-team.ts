@@ -37,10 +37,15 @@ export function useInviteCreation() {
 
 export function useMemberRemoval() {
   const api = useApi();
+  const { sync } = useRuntime();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (uid: string) => api.callRoute('removeMember', { params: { uid } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [TEAM_QUERY_KEY] }),
+    async onSuccess() {
+      // The sync updates memberCount first, because a lapsed team without members has no list to refetch.
+      await sync.syncNow();
+      await queryClient.invalidateQueries({ queryKey: [TEAM_QUERY_KEY] });
+    },
     onError: useFailureToast(),
   });
 }

@@ -1,6 +1,14 @@
 import { createRouteCaller, signInClient } from '../../dev/server/injected-client';
 import { editRecord } from '../support/server-records';
-import { getButton, getHeading, getTableRows, getVisibleText, openSidebarPage, waitForBackup } from './support/actions';
+import {
+  collectErrors,
+  getButton,
+  getHeading,
+  getTableRows,
+  getVisibleText,
+  openSidebarPage,
+  waitForBackup,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { signInDesktop } from './support/google';
 
@@ -35,6 +43,14 @@ test('the view-only notice leads to the plans', async ({ desktop }) => {
   await expect(getVisibleText(desktop, 'View only.')).toBeVisible();
   await getButton(desktop, 'Upgrade to edit').click();
   await expect(desktop).toHaveURL('/upgrade');
+});
+
+test('the locked Team page logs no error', async ({ desktop }) => {
+  const errors = collectErrors(desktop);
+  await openSidebarPage(desktop, 'Team');
+  await getButton(desktop, 'See plans').click();
+  await expect(getHeading(desktop, 'Upgrade')).toBeVisible();
+  expect(errors).toEqual([]);
 });
 
 test('a first sign-in on the desktop creates no cart and leaves the backup to a phone', async ({ page, server }) => {

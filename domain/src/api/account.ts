@@ -50,6 +50,8 @@ export const accountSchema = z.object({
   /** A UUID, which a purchase passes to the App Store as appAccountToken. */
   farmId: idSchema,
   role: roleSchema,
+  /** The farm's members, the owner included. Absent from an Account that an earlier version saved. */
+  memberCount: z.int().optional(),
   entitlement: entitlementSchema,
   /** Changes when the server is restored from a backup. The device must then run a full resync. */
   syncEpoch: z.int(),

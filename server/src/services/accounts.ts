@@ -6,7 +6,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 
 import type { Queries, Store } from '../store/store';
 import type { Identity } from '../verifiers/verifiers';
-import type { Caller } from './access';
+import { listCurrentMemberships, type Caller } from './access';
 import { getCurrentTimestamp, getNextVersion } from './clock';
 import { requireNoOtherMembers } from './guards';
 import { openRecordWriter } from './sync/record-writer';
@@ -35,6 +35,7 @@ export function buildAccount(caller: Caller, salesContact: string | null): Accou
     email: user.email,
     farmId,
     role,
+    memberCount: listCurrentMemberships(caller.memberships).length,
     entitlement,
     syncEpoch: farmState.syncEpoch,
     device: { access, accessEndedAt, nextFarmId, cartIds: caller.deviceCartIds },

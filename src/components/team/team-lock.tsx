@@ -15,7 +15,7 @@ import { JoinTeamRow } from './join-team-row';
 import { RemainingMembers } from './remaining-members';
 
 export function TeamLock() {
-  const isSignedIn = useAccount() !== null;
+  const memberCount = useAccount()?.memberCount ?? 1;
   const { tier, licenseCount } = useEntitlement();
   return (
     <>
@@ -34,7 +34,7 @@ export function TeamLock() {
         />
       </HeroCard>
       <JoinTeamRow />
-      {isSignedIn && <RemainingMembers />}
+      {memberCount > 1 && <RemainingMembers />}
       <Section title="What a team gets">
         <RowGroup>
           <ItemRow icon="access-point" title="Live carts" caption="Every cart’s weight, from anywhere" />
