@@ -45,7 +45,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
       onPress={() => router.push(entry.kind === 'load' ? `/transactions/${entry.id}` : `/transfers/${entry.id}`)}
     >
       {entry.kind === 'transfer' && entry.note !== '' && (
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={3}>
           {entry.note}
         </Text>
       )}

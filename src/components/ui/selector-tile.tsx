@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { spacing, type Tone } from '@/constants/theme';
@@ -20,17 +21,28 @@ interface SelectorTileProps {
   onPress(): void;
 }
 
+/** A value fits on two lines beside the icon when the tile has this width for each of its characters. */
+const WIDTH_PER_CHARACTER = 9;
+
 /** Shows the current choice and opens its picker. Its accessible name is "label: value". */
 export function SelectorTile({ label, value, placeholder = 'Choose', icon, tone, onPress }: SelectorTileProps) {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const [width, setWidth] = useState(Infinity);
+  const text = value ?? placeholder;
+  const hasIcon = !hasLargeText && text.length * WIDTH_PER_CHARACTER <= width;
   return (
-    <Touchable aria-label={`${label}: ${value ?? placeholder}`} onPress={onPress} style={styles.tile}>
-      {!hasLargeText && <IconTile icon={icon} tone={tone} />}
+    <Touchable
+      aria-label={`${label}: ${text}`}
+      onPress={onPress}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.tile}
+    >
+      {hasIcon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
         <Text variant="caption">{label}</Text>
-        <Text variant="heading" color={value === null ? 'primary' : 'foreground'} numberOfLines={2}>
-          {value ?? placeholder}
+        <Text variant="heading" color={value === null ? 'primary' : 'foreground'}>
+          {text}
         </Text>
       </View>
     </Touchable>

@@ -26,9 +26,7 @@ export async function createFarm(app: FastifyInstance, { licenseCount, transacti
 export type TestFarm = Awaited<ReturnType<typeof createFarm>>;
 
 /** The second name has no position at which a line may break. */
-export const LONGEST_NAMES = ['Lindqvist homestead', 'LindqvistHomestead'].map((text) =>
-  text.padEnd(MAX_NAME_LENGTH, text),
-);
+const LONGEST_NAMES = ['Lindqvist homestead', 'LindqvistHomestead'].map((text) => text.padEnd(MAX_NAME_LENGTH, text));
 
 /** Gives the lists and carts of farm LONGEST_NAMES, and each of its loads the maximum weight. */
 export async function maximizeRecords({ client, transactions }: TestFarm): Promise<void> {

@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
-/**
- * Describes each text of the current screen that is cut off or leaves its container, and each number that wraps.
- * Only the strings in truncatableNames may be cut off.
- */
-export function listLayoutFaults(page: Page, truncatableNames: string[]): Promise<string[]> {
-  return page.evaluate((names) => {
+/** Describes each text of the current screen that is cut off or leaves its container, and each number that wraps. */
+export function listLayoutFaults(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
     function isTruncated(element: Element): boolean {
       if (getComputedStyle(element).overflow === 'visible') return false;
       return element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight;
@@ -35,10 +32,10 @@ export function listLayoutFaults(page: Page, truncatableNames: string[]): Promis
       const node = walker.currentNode as Text;
       const element = node.parentElement!;
       if (!element.checkVisibility() || element.closest('[aria-hidden="true"]')) continue;
-      if (isTruncated(element) && !names.includes(node.data)) faults.push(`truncated: ${node.data}`);
+      if (isTruncated(element)) faults.push(`truncated: ${node.data}`);
       if (isOverflowing(element)) faults.push(`overflowing: ${node.data}`);
       if (hasWrappedNumber(node)) faults.push(`wrapped number: ${node.data}`);
     }
     return faults;
-  }, truncatableNames);
+  });
 }
