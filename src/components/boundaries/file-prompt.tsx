@@ -21,6 +21,7 @@ export function FilePrompt({ errorMessage, isReading, onPickFile }: FilePromptPr
     <Screen
       title="Import boundaries"
       isNarrow
+      hasControls={false}
       footer={<Button label="Choose a file" icon="folder-open-outline" isBusy={isReading} onPress={onPickFile} />}
     >
       {errorMessage && <Banner tone="error" icon="alert-circle" title="Nothing was imported" message={errorMessage} />}

@@ -23,6 +23,8 @@ interface ScreenProps {
   actions?: ReactNode;
   /** False when children contain their own virtualized list. */
   isScrollable?: boolean;
+  /** False when children contain no control from which a keyboard could scroll them. */
+  hasControls?: boolean;
   /** Limits the content to one readable column on a wide screen. */
   isNarrow?: boolean;
   /** Stays at the bottom of the screen, and above the keyboard unless that would cover the focused input. */
@@ -38,6 +40,7 @@ export function Screen({
   subtitle,
   actions,
   isScrollable = true,
+  hasControls = true,
   isNarrow,
   footer,
   floatingButton,
@@ -83,8 +86,7 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={(isShort ? 0 : footerHeight) + spacing.xxl}
-            // A view-only page may have no control from which the keyboard could scroll it.
-            tabIndex={canEdit ? undefined : 0}
+            tabIndex={hasControls && canEdit ? undefined : 0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >
