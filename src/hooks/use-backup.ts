@@ -29,6 +29,9 @@ export function useManualBackup() {
       await farmData.write(retryRejectedRecords, 'sync');
       if (!(await sync.syncNow())) throw new Error('The sync cycle failed');
     },
+    onSuccess() {
+      if (sync.status.getState().unsyncedCount === 0) showToast({ message: 'The backup is up to date.' });
+    },
     onError: () =>
       showToast({ message: 'The backup didn’t finish. Your records are safe on this device.', isError: true }),
   });

@@ -148,6 +148,12 @@ describe('Backup', () => {
     expect(paths).toEqual(['/sync/pull']);
   });
 
+  test('"Back up now" confirms a complete backup', async () => {
+    await renderApp({ ...signInAs(email), initialUrl: '/backup' });
+    await pressButton('Back up now');
+    expect(await screen.findByText('The backup is up to date.')).toBeOnTheScreen();
+  });
+
   test('"Back up now" reports a failure', async () => {
     const { services } = await renderApp({ ...signInAs(email), initialUrl: '/backup' });
     await act(async () => services.network.setOnline(false));
