@@ -9,7 +9,7 @@ import { ENTITY_TABLES, type EntityTable, type SyncState } from '../schema';
 
 export type StoredRecord<Name extends EntityName> = EntityRecords[Name] & { syncState: SyncState };
 export type RecordValues<Name extends EntityName> = Omit<EntityRecords[Name], keyof SyncedRecord>;
-export type RecordChanges<Name extends EntityName> = Partial<RecordValues<Name>> & { deleted?: boolean };
+type RecordChanges<Name extends EntityName> = Partial<RecordValues<Name>> & { deleted?: boolean };
 
 /** The condition for the farm's records that are not deleted. */
 export function matchLiveRecords(scope: FarmScope, table: EntityTable): SQL | undefined {

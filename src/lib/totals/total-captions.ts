@@ -1,5 +1,4 @@
 import type { Crop } from '@cartload/domain/entities/lists';
-import type { WeightUnit } from '@cartload/domain/units';
 import { compact } from 'es-toolkit';
 
 import { findById } from '@/db/repositories/catalog';
@@ -7,7 +6,7 @@ import { formatCount, formatMoisture, formatNumber } from '@/lib/format-number';
 
 import { getDryFigures } from './dry-figures';
 import type { CropTotal, Total } from './totals';
-import { formatWeightTotal, NO_CROP_HINT, type CropWeight } from './weight-total';
+import { NO_CROP_HINT } from './weight-total';
 
 /** Each caption is null when its figure is unknown. */
 interface DryCaptions {
@@ -23,12 +22,6 @@ interface DryCaptions {
 
 export function getCropName(crops: Crop[], cropId: string | null): string {
   return findById(crops, cropId)?.name ?? 'No crop';
-}
-
-/** For example "Corn 500 bu", with no-break spaces in the weight so that a caption wraps between crops. */
-export function formatLabeledWeight(weight: CropWeight, unit: WeightUnit, crops: Crop[]): string {
-  const { text } = formatWeightTotal([weight], unit, crops);
-  return [getCropName(crops, weight.cropId), ...text.split(' ')].join('\u00A0');
 }
 
 export function formatDryCaptions(total: Total, crops: Crop[], acres: number | null = null): DryCaptions {
