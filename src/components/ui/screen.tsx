@@ -86,6 +86,7 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={(isShort ? 0 : footerHeight) + spacing.xxl}
+            // A view-only page may have no control either.
             tabIndex={hasControls && canEdit ? undefined : 0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
